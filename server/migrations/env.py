@@ -1,0 +1,18 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from tikra.database import build_engine_url
+from tikra.models.base import Row
+from tikra.settings import DatabaseSettings, load_settings
+
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
+engine = create_engine(build_engine_url(database_url), poolclass=NullPool)
+
+with engine.connect() as connection:
+    context.configure(
+        connection=connection, target_metadata=Row.metadata, user_module_prefix="sqlmodel."
+    )
+    with context.begin_transaction():
+        context.run_migrations()
