@@ -1,0 +1,1 @@
+"""Business rules, shared by the APIs, the back office, the commands and the worker."""

@@ -1,0 +1,41 @@
+from datetime import datetime
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tikra.models import AuditAction, Customer
+from tikra.services.audit import Actor, record_audit_event
+from tikra.services.input_fields import ExternalId, InputModel
+from tikra.services.rows import insert_if_absent
+
+
+class CustomerInput(InputModel):
+    external_id: ExternalId
+
+
+async def create_customer(
+    session: AsyncSession, *, actor: Actor, data: CustomerInput, now: datetime
+) -> Customer:
+    """Create a customer, or return the existing one with the same external_id."""
+    customer = await insert_if_absent(
+        session,
+        Customer(
+            organisation_id=actor.organisation_id, external_id=data.external_id, created_at=now
+        ),
+    )
+    if customer is None:
+        statement = select(Customer).where(
+            Customer.organisation_id == actor.organisation_id,
+            Customer.external_id == data.external_id,
+        )
+        return (await session.exec(statement)).one()
+    record_audit_event(
+        session,
+        AuditAction.CUSTOMER_CREATED,
+        actor=actor,
+        subject_id=customer.id,
+        subject_name=customer.external_id,
+        customer_id=customer.id,
+        now=now,
+    )
+    return customer
