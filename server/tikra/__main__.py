@@ -1,0 +1,3 @@
+from tikra.cli import cli
+
+cli(prog_name="python -m tikra")

@@ -1,0 +1,1 @@
+"""The API that the vending platform's own systems call."""

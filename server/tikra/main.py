@@ -1,0 +1,42 @@
+"""The ASGI application: `uvicorn tikra.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from starlette.applications import Starlette
+from starlette.middleware import Middleware
+from starlette.routing import Mount
+
+from tikra.database import Database
+from tikra.integration_api.app import create_integration_api
+from tikra.logs import configure_logging
+from tikra.settings import Settings, load_settings
+from tikra.staff_api.app import create_staff_api
+from tikra.web.dependencies import Resources
+from tikra.web.middleware import RequestContextMiddleware
+
+
+def create_app() -> Starlette:
+    settings = load_settings(Settings)
+    configure_logging()
+    return build_app(Resources(settings, Database(settings.database_url)))
+
+
+def build_app(resources: Resources) -> Starlette:
+    mounted_apps = {
+        "/integration/v1": create_integration_api(),
+        "": create_staff_api(),
+    }
+    for mounted_app in mounted_apps.values():
+        mounted_app.state.resources = resources
+
+    @asynccontextmanager
+    async def run_lifespan(_app: Starlette) -> AsyncIterator[None]:
+        yield
+        await resources.database.close()
+
+    return Starlette(
+        routes=[Mount(path, mounted_app) for path, mounted_app in mounted_apps.items()],
+        middleware=[Middleware(RequestContextMiddleware)],
+        lifespan=run_lifespan,
+    )

@@ -1,0 +1,1 @@
+"""The API that the phone app calls."""

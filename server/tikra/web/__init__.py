@@ -1,0 +1,1 @@
+"""HTTP code shared by the staff API, the integration API and the back office."""

@@ -1,0 +1,80 @@
+"""Pure ASGI middleware, which costs less per request than BaseHTTPMiddleware."""
+
+import secrets
+import time
+from http import HTTPStatus
+
+import structlog
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+logger = structlog.get_logger()
+
+
+class RequestContextMiddleware:
+    """Gives each request an id and a log line, and forbids caching by default."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        request_id = secrets.token_hex(8)
+        structlog.contextvars.bind_contextvars(request_id=request_id)
+        start_time = time.perf_counter()
+
+        async def send_with_context(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                headers = MutableHeaders(scope=message)
+                headers.setdefault("Cache-Control", "no-store")
+                headers.append("X-Request-Id", request_id)
+                # The query string is left out, because it can hold a customer's code.
+                logger.info(
+                    "request",
+                    method=scope["method"],
+                    path=scope["path"],
+                    status=message["status"],
+                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+                )
+            await send(message)
+
+        await self.app(scope, receive, send_with_context)
+
+
+class BodySizeLimitMiddleware:
+    """Raises a 413 that the application's own exception handler renders.
+
+    FastAPI's max_body_size option always answers in plain text.
+    """
+
+    def __init__(self, app: ASGIApp, max_bytes: int) -> None:
+        self.app = app
+        self.max_bytes = max_bytes
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        received_bytes = 0
+
+        async def receive_with_limit() -> Message:
+            nonlocal received_bytes
+            self._check_size(int(Headers(scope=scope).get("Content-Length", 0)))
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            self._check_size(received_bytes)
+            return message
+
+        await self.app(scope, receive_with_limit, send)
+
+    def _check_size(self, byte_count: int) -> None:
+        if byte_count > self.max_bytes:
+            raise HTTPException(
+                HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+                f"The request body must not exceed {self.max_bytes} bytes",
+            )
