@@ -1,0 +1,1 @@
+"""Seed data, created through the services, with dates relative to now."""
