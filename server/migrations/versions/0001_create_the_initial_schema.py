@@ -186,22 +186,26 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("note", sqlmodel.AutoString(), nullable=True),
         sa.Column("service_name_en", sqlmodel.AutoString(), nullable=False),
         sa.Column("service_name_lt", sqlmodel.AutoString(), nullable=False),
         sa.Column("ticket_count", sa.Integer(), nullable=False),
+        sa.Column("uses_per_ticket", sa.Integer(), nullable=False),
+        sa.Column("valid_from", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("valid_until", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("revoked_at", sqlmodel.UTCDateTime(), nullable=True),
-        sa.CheckConstraint("ticket_count >= 1", name=op.f("ck_ticket_batch_positive_ticket_count")),
+        sa.CheckConstraint(
+            "ticket_count >= 1 AND uses_per_ticket >= 1",
+            name=op.f("ck_ticket_batch_positive_counts"),
+        ),
         sa.ForeignKeyConstraint(
             ["organisation_id"], ["organisation.id"], name=op.f("fk_ticket_batch_organisation_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_batch")),
-    )
-    op.create_index(
-        op.f("ix_ticket_batch_organisation_id_created_at"),
-        "ticket_batch",
-        ["organisation_id", "created_at"],
-        unique=False,
+        sa.UniqueConstraint(
+            "organisation_id", "number", name=op.f("uq_ticket_batch_organisation_id_number")
+        ),
     )
     op.create_table(
         "audit_event",
