@@ -1,5 +1,6 @@
 """Settings, read from environment variables."""
 
+from pathlib import Path
 from typing import Annotated, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
@@ -15,7 +16,15 @@ class DatabaseSettings(BaseSettings):
     database_url: DatabaseUrl
 
 
-class Settings(DatabaseSettings):
+class StorageSettings(DatabaseSettings):
+    # Every server process and the worker must see the same directory. Its files hold customers'
+    # codes, so the default is under the user's home, not in the shared temporary directory.
+    upload_directory: Path = Field(
+        default_factory=lambda: Path.home() / ".local" / "state" / "tikra" / "uploads"
+    )
+
+
+class Settings(StorageSettings):
     secret_key: SecretKey
     secure_cookies: bool = True
 

@@ -22,7 +22,12 @@ from tikra.models.entitlements import (
 )
 from tikra.models.form_submissions import FormSubmission
 from tikra.models.organisations import Organisation, Site
-from tikra.models.purchase_imports import PurchaseImport
+from tikra.models.purchase_imports import (
+    ImportColumn,
+    PurchaseImport,
+    PurchaseImportError,
+    RowErrorKind,
+)
 from tikra.models.redemptions import (
     Redemption,
     RedemptionResult,
@@ -49,15 +54,18 @@ __all__ = [
     "EntitlementKind",
     "EntitlementStatus",
     "FormSubmission",
+    "ImportColumn",
     "Locale",
     "Operator",
     "Organisation",
     "OrganisationRow",
     "PurchaseImport",
+    "PurchaseImportError",
     "Redemption",
     "RedemptionResult",
     "RedemptionStatus",
     "RejectionCode",
+    "RowErrorKind",
     "ServicePreset",
     "SignInFailure",
     "Site",

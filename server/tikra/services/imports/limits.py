@@ -1,0 +1,12 @@
+from anyio import CapacityLimiter
+
+MEGABYTE = 1024 * 1024
+
+MAX_FILE_BYTES = 10 * MEGABYTE
+MAX_EXPANDED_BYTES = 80 * MEGABYTE
+MAX_ROW_COUNT = 50_000
+# The header is among this many non-empty rows at the top of the file.
+HEADER_SEARCH_ROW_COUNT = 50
+
+# One import at a time per process, which bounds memory and leaves CPU for lookups.
+IMPORT_LIMITER = CapacityLimiter(1)
