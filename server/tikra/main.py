@@ -5,8 +5,11 @@ from contextlib import asynccontextmanager
 
 from starlette.applications import Starlette
 from starlette.middleware import Middleware
-from starlette.routing import Mount
+from starlette.responses import RedirectResponse
+from starlette.routing import Mount, Route
 
+from tikra.back_office.app import create_back_office
+from tikra.back_office.paths import BACK_OFFICE_PATH, OVERVIEW_PATH
 from tikra.database import Database
 from tikra.integration_api.app import create_integration_api
 from tikra.logs import configure_logging
@@ -24,6 +27,7 @@ def create_app() -> Starlette:
 
 def build_app(resources: Resources) -> Starlette:
     mounted_apps = {
+        BACK_OFFICE_PATH: create_back_office(),
         "/integration/v1": create_integration_api(),
         "": create_staff_api(),
     }
@@ -36,7 +40,10 @@ def build_app(resources: Resources) -> Starlette:
         await resources.database.close()
 
     return Starlette(
-        routes=[Mount(path, mounted_app) for path, mounted_app in mounted_apps.items()],
+        routes=[
+            Route(BACK_OFFICE_PATH, RedirectResponse(OVERVIEW_PATH)),
+            *(Mount(path, mounted_app) for path, mounted_app in mounted_apps.items()),
+        ],
         middleware=[Middleware(RequestContextMiddleware)],
         lifespan=run_lifespan,
     )

@@ -1,7 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import StrictBool
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +20,13 @@ class AdministratorInput(InputModel):
     email: Email
     password: NewPassword
     locale: Locale = Locale.EN
+
+
+class PreferencesUpdate(InputModel):
+    """An omitted field keeps its value."""
+
+    locale: Locale | None = None
+    daily_summary_enabled: StrictBool | None = None
 
 
 async def create_administrator(
@@ -66,7 +74,31 @@ async def set_administrator_active(
     if not active:
         await _check_another_is_active(session, administrator)
         await end_account_sessions(session, account=administrator, now=now)
-    if changes := apply_changes(administrator, {"active": active}):
+    _update_administrator(session, administrator, {"active": active}, actor=actor, now=now)
+    return administrator
+
+
+def update_preferences(
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    administrator: Administrator,
+    data: PreferencesUpdate,
+    now: datetime,
+) -> None:
+    values = data.model_dump(exclude_none=True)
+    _update_administrator(session, administrator, values, actor=actor, now=now)
+
+
+def _update_administrator(
+    session: AsyncSession,
+    administrator: Administrator,
+    values: Mapping[str, object],
+    *,
+    actor: Actor,
+    now: datetime,
+) -> None:
+    if changes := apply_changes(administrator, values):
         record_audit_event(
             session,
             AuditAction.ADMINISTRATOR_UPDATED,
@@ -76,7 +108,6 @@ async def set_administrator_active(
             details=changes,
             now=now,
         )
-    return administrator
 
 
 async def _check_another_is_active(session: AsyncSession, administrator: Administrator) -> None:

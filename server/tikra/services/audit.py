@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tikra.models import ActorKind, AuditAction, AuditEvent, Organisation
+from tikra.models import ActorKind, Administrator, AuditAction, AuditEvent, Organisation
 from tikra.models.base import Row
 
 
@@ -25,6 +25,16 @@ class Actor:
 
 def build_command_actor(organisation: Organisation) -> Actor:
     return Actor(organisation.id, organisation.timezone, ActorKind.COMMAND, id=None, name="tikra")
+
+
+def build_administrator_actor(administrator: Administrator, organisation: Organisation) -> Actor:
+    return Actor(
+        organisation.id,
+        organisation.timezone,
+        ActorKind.ADMINISTRATOR,
+        id=administrator.id,
+        name=administrator.login,
+    )
 
 
 def record_audit_event(

@@ -7,6 +7,8 @@ from typing import Generic, TypeVar
 from sqlalchemy import GenerativeSelect
 
 PAGE_SIZE = 25
+# OFFSET reads every skipped row, so rows beyond this page are reached through filters.
+MAX_PAGE_NUMBER = 200
 
 ItemT = TypeVar("ItemT")
 SelectT = TypeVar("SelectT", bound=GenerativeSelect)
@@ -27,3 +29,8 @@ def limit_to_page(statement: SelectT, page_number: int) -> SelectT:
 def build_page(items: Sequence[ItemT], page_number: int) -> Page[ItemT]:
     """Build a page from the result of a statement that went through limit_to_page."""
     return Page(items=items[:PAGE_SIZE], number=page_number, has_next=len(items) > PAGE_SIZE)
+
+
+def slice_page(items: Sequence[ItemT], page_number: int) -> Page[ItemT]:
+    """Build a page from a complete list."""
+    return build_page(items[(page_number - 1) * PAGE_SIZE :], page_number)

@@ -1,0 +1,44 @@
+// Behaviour that templates request through data attributes, and the busy state of forms.
+
+function addClickListener(selector, listener) {
+  document.addEventListener('click', (event) => {
+    const element = event.target.closest(selector);
+    if (element) {
+      listener(element);
+    }
+  });
+}
+
+addClickListener('[data-opens-dialog]', (button) => {
+  document.getElementById(button.dataset.opensDialog).showModal();
+});
+
+addClickListener('[data-navigates-back]', () => history.back());
+
+addClickListener('[data-toggles-password]', (button) => {
+  const input = document.getElementById(button.dataset.togglesPassword);
+  const wasHidden = input.type === 'password';
+  input.type = wasHidden ? 'text' : 'password';
+  button.setAttribute('aria-pressed', String(wasHidden));
+});
+
+document.addEventListener('submit', (event) => {
+  const form = event.target;
+  if (form.method !== 'post' || event.submitter?.formMethod === 'dialog') {
+    return;
+  }
+  if (form.querySelector('button[aria-busy]')) {
+    event.preventDefault();
+    return;
+  }
+  event.submitter?.setAttribute('aria-busy', 'true');
+});
+
+// The back-forward cache restores a page with its buttons still busy.
+window.addEventListener('pageshow', () => {
+  for (const button of document.querySelectorAll('button[aria-busy]')) {
+    button.removeAttribute('aria-busy');
+  }
+});
+
+document.querySelector('[aria-invalid="true"]')?.focus();
