@@ -16,6 +16,8 @@ POOL_TIMEOUT_SECONDS = 4
 CONNECT_TIMEOUT_SECONDS = 2
 LOCK_TIMEOUT_MS = 2500
 TCP_TIMEOUT_MS = 4000
+# Releases the row locks of a server that disappeared without closing its connections.
+IDLE_TRANSACTION_TIMEOUT_MS = 60_000
 
 # The exceptions that mean "try again later", as opposed to a defect.
 DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
@@ -37,7 +39,10 @@ def _create_engine(database_url: str, *, pool_size: int, isolation_level: str) -
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": TCP_TIMEOUT_MS,
-            "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC",
+            "options": (
+                f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_MS} "
+                f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_MS}"
+            ),
         },
     )
 

@@ -1,13 +1,15 @@
 """Password hashing, in a worker thread so that it does not block the event loop."""
 
+import os
+
 from anyio import CapacityLimiter, to_thread
 from passlib.context import CryptContext
 
 # Plain bcrypt ignores everything after 72 bytes; bcrypt_sha256 hashes the whole password.
 PASSWORD_CONTEXT = CryptContext(schemes=["bcrypt_sha256"])
 
-# One hash at a time per process, so that a burst of sign-ins leaves CPU for lookups.
-_HASH_LIMITER = CapacityLimiter(1)
+# At most half of the cores hash at once, so that a burst of sign-ins leaves CPU for lookups.
+_HASH_LIMITER = CapacityLimiter(max(1, (os.cpu_count() or 1) // 2))
 
 
 async def hash_password(password: str) -> str:

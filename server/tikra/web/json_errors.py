@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 
 from tikra.database import DATABASE_UNAVAILABLE_ERRORS
 from tikra.errors import ErrorCode, TikraError
+from tikra.services.input_fields import convert_to_json_name
 from tikra.web.schemas import ErrorResponse
 
 HTTP_STATUSES = {
@@ -56,7 +57,7 @@ def add_json_error_handlers(app: FastAPI) -> None:
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
-def _build_error_response(error_code: ErrorCode, message: str) -> JSONResponse:
+def build_error_response(error_code: ErrorCode, message: str) -> JSONResponse:
     status = HTTP_STATUSES[error_code]
     body = ErrorResponse(error_code=error_code, message=message)
     headers = {"WWW-Authenticate": "Bearer"} if status is HTTPStatus.UNAUTHORIZED else None
@@ -64,33 +65,35 @@ def _build_error_response(error_code: ErrorCode, message: str) -> JSONResponse:
 
 
 async def _handle_tikra_error(_request: Request, error: TikraError) -> JSONResponse:
-    return _build_error_response(error.error_code, str(error))
+    return build_error_response(error.error_code, str(error))
 
 
 async def _handle_validation_error(
     _request: Request, error: RequestValidationError
 ) -> JSONResponse:
     """Name each invalid field. FastAPI's own handler would echo the input, passwords included."""
-    problems = [
-        f"{'.'.join(str(part) for part in detail['loc'])}: {detail['msg']}"
-        for detail in error.errors()
-    ]
-    return _build_error_response(ErrorCode.VALIDATION_ERROR, "; ".join(problems))
+    problems = [f"{_format_location(detail['loc'])}: {detail['msg']}" for detail in error.errors()]
+    return build_error_response(ErrorCode.VALIDATION_ERROR, "; ".join(problems))
+
+
+def _format_location(location: tuple[int | str, ...]) -> str:
+    """Pydantic reports an omitted field that has a default under its Python name."""
+    return ".".join(convert_to_json_name(str(part)) for part in location)
 
 
 async def _handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
-    response = _build_error_response(_FRAMEWORK_ERROR_CODES[error.status_code], error.detail)
+    response = build_error_response(_FRAMEWORK_ERROR_CODES[error.status_code], error.detail)
     response.headers.update(error.headers or {})
     return response
 
 
 async def _handle_database_error(_request: Request, error: Exception) -> JSONResponse:
     logger.error("database_unavailable", error=str(error))
-    return _build_error_response(
+    return build_error_response(
         ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable or busy; retry the request"
     )
 
 
 async def _handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     """Starlette re-raises the exception afterwards, and uvicorn logs it."""
-    return _build_error_response(ErrorCode.INTERNAL_ERROR, "An unexpected error occurred")
+    return build_error_response(ErrorCode.INTERNAL_ERROR, "An unexpected error occurred")

@@ -1,5 +1,6 @@
 """Pure ASGI middleware, which costs less per request than BaseHTTPMiddleware."""
 
+import asyncio
 import secrets
 import time
 from http import HTTPStatus
@@ -8,6 +9,9 @@ import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from tikra.errors import ErrorCode
+from tikra.web.json_errors import build_error_response
 
 logger = structlog.get_logger()
 
@@ -78,3 +82,40 @@ class BodySizeLimitMiddleware:
                 HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
                 f"The request body must not exceed {self.max_bytes} bytes",
             )
+
+
+class DeadlineMiddleware:
+    """Answers 503 when the application takes longer than timeout_seconds.
+
+    The application runs in its own task, because psycopg can take another 10 s to cancel a
+    query on a database that has stopped responding.
+    """
+
+    def __init__(self, app: ASGIApp, timeout_seconds: float) -> None:
+        self.app = app
+        self.timeout_seconds = timeout_seconds
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        has_responded = False
+
+        async def send_and_record(message: Message) -> None:
+            nonlocal has_responded
+            has_responded = True
+            await send(message)
+
+        task = asyncio.ensure_future(self.app(scope, receive, send_and_record))
+        try:
+            async with asyncio.timeout(self.timeout_seconds):
+                await asyncio.shield(task)
+        except TimeoutError:
+            task.cancel()
+            if not has_responded:
+                response = build_error_response(
+                    ErrorCode.SERVICE_UNAVAILABLE,
+                    f"The request did not finish within {self.timeout_seconds} s; retry it",
+                )
+                await response(scope, receive, send)
