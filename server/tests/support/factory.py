@@ -178,14 +178,16 @@ class Factory:
     async def revoke_code(self, code):
         return await self.call_as_actor(codes.revoke_code, code_id=code.id)
 
-    async def create_redemption(self, entitlement=None, *, operator=None, site=None, now=None):
+    async def create_redemption(
+        self, entitlement=None, *, operator=None, site=None, redemption_id=None, now=None
+    ):
         entitlement = entitlement or await self.create_entitlement()
         outcome = await self.call_service(
             redemptions.redeem_entitlement,
             context=sessions.OperatorContext(
                 operator or self.operator, site or self.site, self.organisation
             ),
-            redemption_id=uuid4(),
+            redemption_id=redemption_id or uuid4(),
             entitlement_id=entitlement.id,
             now=now,
         )
@@ -196,3 +198,7 @@ class Factory:
         return await self.call_as_actor(
             reversals.reverse_redemption, redemption_id=redemption.id, data=data
         )
+
+    async def create_redeemed_entitlements(self, customer, count):
+        for _ in range(count):
+            await self.create_redemption(await self.create_entitlement(customer))
