@@ -1,0 +1,6 @@
+import type { Locale } from './types';
+
+export const LOCALES: readonly Locale[] = ['en', 'lt'];
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+
+export type ThemeMode = (typeof THEME_MODES)[number];

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Ticket } from '../../components/icons';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StatusMessage } from '../../components/StatusMessage';
+import {
+  countRedeemable,
+  ENTITLEMENT_KINDS,
+  getInitialKind,
+  isRedeemable,
+} from '../../domain/entitlements';
+import type { LookupResponse } from '../../domain/types';
+import { hideToast } from '../../feedback/toast';
+import { useAppDispatch } from '../../redux/hooks';
+import { openConfirmation } from '../../redux/redemptionThunks';
+import { spacing } from '../../theme/metrics';
+import { EntitlementCard } from './EntitlementCard';
+import { getNextStep } from './nextStep';
+import { NothingToRedeemCard } from './NothingToRedeemCard';
+import { OutcomeBanner } from './OutcomeBanner';
+
+type Props = { customerLabel: string; response: LookupResponse };
+
+export function ValidResult({ customerLabel, response }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { entitlements, ticketEntitlementId } = response;
+  const [selectedKind, setSelectedKind] = useState(getInitialKind(entitlements));
+  // Fixed at the lookup: redeeming the last use is a success, and must not raise this warning.
+  const [hadNothingToRedeem] = useState(!entitlements.some(isRedeemable));
+  const visibleEntitlements = entitlements.filter(({ kind }) => kind === selectedKind);
+
+  function selectEntitlement(entitlementId: string) {
+    hideToast();
+    dispatch(openConfirmation(entitlementId));
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <OutcomeBanner
+        outcome="VALID"
+        subtitle={customerLabel}
+        announcementSuffix={hadNothingToRedeem ? t('result.nothingToRedeem') : undefined}
+      />
+      {hadNothingToRedeem && (
+        <NothingToRedeemCard nextStep={t(`result.nextStep.${getNextStep(response)}`)} />
+      )}
+      <SegmentedControl
+        role="tablist"
+        label={t('result.kindLabel')}
+        segments={ENTITLEMENT_KINDS.map((kind) => ({
+          value: kind,
+          label: t(`result.kind.${kind}`),
+          count: countRedeemable(entitlements, kind),
+        }))}
+        value={selectedKind}
+        onChange={setSelectedKind}
+      />
+      {visibleEntitlements.length > 0 && !hadNothingToRedeem && (
+        <AppText variant="captionStrong" color="textSecondary" style={styles.hint}>
+          {t(
+            visibleEntitlements.some(isRedeemable) ? 'result.selectHint' : 'result.unavailableHint',
+          )}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={visibleEntitlements}
+      keyExtractor={(entitlement) => entitlement.id}
+      renderItem={({ item: entitlement }) => (
+        <EntitlementCard
+          entitlement={entitlement}
+          isScannedTicket={entitlement.id === ticketEntitlementId}
+          onPress={() => selectEntitlement(entitlement.id)}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <StatusMessage
+          icon={Ticket}
+          title={t(`result.emptyTitle.${selectedKind}`)}
+          body={t('result.emptyBody')}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
+  header: { gap: spacing.gap, paddingVertical: spacing.gap },
+  hint: { paddingHorizontal: spacing.xs },
+});

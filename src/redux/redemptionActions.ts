@@ -1,0 +1,23 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { ApiErrorCode } from '../domain/errors';
+import type { Operator, Redemption, RedemptionRequest, RedemptionResponse } from '../domain/types';
+
+// The confirmation, lookup and pendingRedemptions slices all handle these actions.
+
+export const redemptionSent = createAction<RedemptionRequest & { sentAt: number }>(
+  'redemption/sent',
+);
+
+export const redemptionCompleted = createAction<RedemptionResponse>('redemption/completed');
+
+export const redemptionFailed = createAction<RedemptionRequest & { errorCode: ApiErrorCode }>(
+  'redemption/failed',
+);
+
+/** The server has a redemption whose response the app never received. */
+export const pendingRedemptionFound = createAction<{
+  entitlementId: string;
+  redemption: Redemption;
+  operator: Operator;
+}>('redemption/pendingFound');
