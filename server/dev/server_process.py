@@ -45,6 +45,8 @@ def run_server_process(settings: Settings, *, log_path: Path) -> Iterator[Server
     environment = os.environ | {
         "DATABASE_URL": settings.database_url,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "UPLOAD_DIRECTORY": str(settings.upload_directory),
+        "SECURE_COOKIES": str(settings.secure_cookies),
     }
     with log_path.open("ab") as log_file:
         process = subprocess.Popen(

@@ -39,10 +39,14 @@ def minimum_bcrypt_cost():
 
 
 @pytest.fixture(scope="session")
-def settings():
+def settings(tmp_path_factory):
     database_url = add_database_suffix(DevSettings().database_url, f"test_{os.getpid()}")
     prepare_database(database_url)
-    yield Settings(database_url=database_url, secret_key="test-secret-key-" * 3)
+    yield Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-" * 3,
+        upload_directory=tmp_path_factory.mktemp("uploads"),
+    )
     drop_database(database_url)
 
 
