@@ -20,7 +20,7 @@ const appServer = {
   name: 'App',
   command: [
     'mkdir -p "$TMPDIR"',
-    'npx expo export dev --platform web --output-dir "$TMPDIR/web"',
+    'npx expo export --platform web --output-dir "$TMPDIR/web" dev',
     `npx sirv "$TMPDIR/web" --dev --quiet --host 127.0.0.1 --port ${APP_PORT}`,
   ].join(' && '),
   env: {
