@@ -6,10 +6,16 @@ from datetime import UTC, datetime
 
 import typer
 import uvicorn
+from alembic import command
 
 from dev import logins
 from dev.codes_page import CODES_PAGE_PATH
-from dev.databases import drop_database, prepare_database
+from dev.databases import (
+    build_alembic_config,
+    create_temporary_database,
+    drop_database,
+    prepare_database,
+)
 from dev.sample_codes import SAMPLE_CODES
 from dev.seed.organisations import seed_database
 from dev.settings import SERVER_DIRECTORY, DevSettings
@@ -54,6 +60,14 @@ def export_openapi() -> None:
     for file_name, app in apps.items():
         document = json.dumps(app.openapi(), ensure_ascii=False, indent=2)
         (SERVER_DIRECTORY / file_name).write_text(f"{document}\n", encoding="utf-8")
+
+
+@cli.command()
+def check_migrations() -> None:
+    """Run `alembic check` on a temporary database: fail if a model change has no migration."""
+    dev_url = load_settings(DevSettings).database_url
+    with create_temporary_database(dev_url, suffix="check") as database_url:
+        command.check(build_alembic_config(database_url))
 
 
 def _set_up_database(*, seed: bool) -> None:

@@ -1,5 +1,8 @@
 """Creates, migrates and drops the databases of development, tests and benchmarks."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import psycopg
 from alembic import command
 from alembic.config import Config
@@ -29,8 +32,23 @@ def prepare_database(database_url: str) -> None:
                     f"Cannot create the database {name}. As a PostgreSQL superuser, run: "
                     f'ALTER ROLE "{connection.info.user}" CREATEDB'
                 ) from None
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database(database_url: str, *, suffix: str) -> Iterator[str]:
+    """Yield the address of a new, migrated sibling of database_url, and drop it afterwards."""
+    temporary_url = add_database_suffix(database_url, suffix)
+    drop_database(temporary_url)
+    try:
+        prepare_database(temporary_url)
+        yield temporary_url
+    finally:
+        drop_database(temporary_url)
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 def drop_database(database_url: str) -> None:

@@ -7,7 +7,7 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import event
 
-from dev.databases import add_database_suffix, drop_database, prepare_database
+from dev.databases import create_temporary_database
 from dev.settings import DevSettings
 from tests.support.factory import Factory
 from tikra.database import open_database
@@ -40,14 +40,13 @@ def minimum_bcrypt_cost():
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
-    database_url = add_database_suffix(DevSettings().database_url, f"test_{os.getpid()}")
-    prepare_database(database_url)
-    yield Settings(
-        database_url=database_url,
-        secret_key="test-secret-key-" * 3,
-        upload_directory=tmp_path_factory.mktemp("uploads"),
-    )
-    drop_database(database_url)
+    dev_url = DevSettings().database_url
+    with create_temporary_database(dev_url, suffix=f"test_{os.getpid()}") as database_url:
+        yield Settings(
+            database_url=database_url,
+            secret_key="test-secret-key-" * 3,
+            upload_directory=tmp_path_factory.mktemp("uploads"),
+        )
 
 
 @pytest.fixture(scope="session")
