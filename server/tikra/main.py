@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import anyio
 from starlette.applications import Starlette
 from starlette.middleware import Middleware
 from starlette.responses import RedirectResponse
@@ -13,6 +14,7 @@ from tikra.back_office.paths import BACK_OFFICE_PATH, OVERVIEW_PATH
 from tikra.database import Database
 from tikra.integration_api.app import create_integration_api
 from tikra.logs import configure_logging
+from tikra.services.redemption_listener import RedemptionListener
 from tikra.settings import Settings, load_settings
 from tikra.staff_api.app import create_staff_api
 from tikra.web.dependencies import Resources
@@ -26,8 +28,9 @@ def create_app() -> Starlette:
 
 
 def build_app(resources: Resources) -> Starlette:
+    listener = RedemptionListener(resources.settings.database_url)
     mounted_apps = {
-        BACK_OFFICE_PATH: create_back_office(),
+        BACK_OFFICE_PATH: create_back_office(listener),
         "/integration/v1": create_integration_api(),
         "": create_staff_api(),
     }
@@ -36,7 +39,10 @@ def build_app(resources: Resources) -> Starlette:
 
     @asynccontextmanager
     async def run_lifespan(_app: Starlette) -> AsyncIterator[None]:
-        yield
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(listener.listen_forever)
+            yield
+            task_group.cancel_scope.cancel()
         await resources.database.close()
 
     return Starlette(

@@ -278,6 +278,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_event")),
     )
     op.create_index(
+        op.f("ix_audit_event_actor_id_created_at"),
+        "audit_event",
+        ["actor_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_audit_event_organisation_id_created_at_id"),
         "audit_event",
         ["organisation_id", "created_at", "id"],

@@ -1,11 +1,12 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from enum import StrEnum
 
 from fastapi import Response
 from fastapi.requests import HTTPConnection
 
 from tikra.back_office.paths import BACK_OFFICE_PATH
-from tikra.services.tokens import SESSION_LIFETIME
+from tikra.models import Administrator, AuthSession
+from tikra.services.tokens import SESSION_LIFETIME, TokenKind, encode_token
 from tikra.settings import Settings
 
 
@@ -39,6 +40,25 @@ def set_cookie(request: HTTPConnection, response: Response, cookie: Cookie, valu
         httponly=True,
         samesite="lax",
     )
+
+
+def set_session_cookies(
+    request: HTTPConnection,
+    response: Response,
+    administrator: Administrator,
+    auth_session: AuthSession,
+    *,
+    now: datetime,
+) -> None:
+    token = encode_token(
+        TokenKind.BACK_OFFICE,
+        auth_uid=administrator.auth_uid,
+        session_id=auth_session.id,
+        secret_key=get_settings(request).secret_key,
+        now=now,
+    )
+    set_cookie(request, response, Cookie.SESSION, token)
+    set_cookie(request, response, Cookie.LOCALE, administrator.locale)
 
 
 def delete_cookie(response: Response, cookie: Cookie) -> None:

@@ -11,7 +11,7 @@ from starlette.exceptions import HTTPException
 from tikra.back_office.cookies import Cookie, delete_cookie
 from tikra.back_office.flash import build_redirect
 from tikra.back_office.locales import get_request_translator
-from tikra.back_office.paths import OVERVIEW_PATH, SIGN_IN_PATH
+from tikra.back_office.paths import OVERVIEW_PATH, SIGN_IN_PATH, get_path_with_query
 from tikra.back_office.templating import render_page
 from tikra.database import DATABASE_UNAVAILABLE_ERRORS
 from tikra.errors import InvalidTokenError, NotAuthorisedError, NotFoundError
@@ -43,7 +43,7 @@ def _render_error_page(request: Request, status_code: int) -> Response:
 async def _redirect_to_sign_in(request: Request, _error: Exception) -> Response:
     path = SIGN_IN_PATH
     if request.method == "GET" and request.url.path != OVERVIEW_PATH:
-        path += "?" + urlencode({"next": request.url.replace(scheme="", netloc="")})
+        path += "?" + urlencode({"next": get_path_with_query(request)})
     if Cookie.SESSION not in request.cookies:
         return build_redirect(request, path)
     message = get_request_translator(request).gettext("Your session has ended. Sign in again.")

@@ -9,6 +9,7 @@ from tikra.i18n import gettext_noop as _
 _REQUIRED_MESSAGE = _("Fill in this field.")
 _CHOICE_MESSAGE = _("Choose one of the options.")
 _INTEGER_MESSAGE = _("Enter a whole number.")
+_EARLY_DATE_MESSAGE = _("This date is too early. Choose a later one.")
 _FALLBACK_MESSAGE = _("This value is not valid.")
 
 # The keys are pydantic error types. The placeholders are filled from the error's context.
@@ -30,6 +31,7 @@ _ERROR_TYPE_MESSAGES = {
     "invalid_phone": _("Enter a phone number, such as +370 600 00000."),
     "invalid_code": _("Use %(min_length)s to %(max_length)s Latin letters, digits or symbols."),
     "invalid_date": _("Enter a date."),
+    "date_too_early": _EARLY_DATE_MESSAGE,
     "year_out_of_range": _("Enter a year from %(min_year)s to %(max_year)s."),
 }
 
@@ -39,7 +41,7 @@ VIOLATION_MESSAGES = {
     Violation.NAME_TAKEN: _("Another service already has this name."),
     Violation.EXTERNAL_ID_TAKEN: _("This ID is already in use."),
     Violation.REDEMPTION_ID_TAKEN: _("This ID is already in use."),
-    Violation.VALID_UNTIL_TOO_EARLY: _("This date is too early. Choose a later one."),
+    Violation.VALID_UNTIL_TOO_EARLY: _EARLY_DATE_MESSAGE,
     Violation.TICKET_NOT_ALLOWED: _("A ticket needs a one-time service that has uses left."),
     Violation.NOT_REVERSIBLE: _("This redemption was rejected or has already been reversed."),
     Violation.LAST_ADMINISTRATOR: _("The last active administrator cannot be disabled."),
@@ -48,10 +50,12 @@ VIOLATION_MESSAGES = {
 
 
 def describe_validation_error(details: ErrorDetails, translator: Translator) -> str:
-    if details["input"] == "" or details.get("ctx", {}).get("min_length") == 1:
-        return translator.gettext(_REQUIRED_MESSAGE)
+    context = details.get("ctx", {})
     message = _ERROR_TYPE_MESSAGES.get(details["type"], _FALLBACK_MESSAGE)
-    return translator.gettext(message, **details.get("ctx", {}))
+    is_blank = details["input"] == "" or context.get("min_length") == 1
+    if is_blank and message != _CHOICE_MESSAGE:
+        message = _REQUIRED_MESSAGE
+    return translator.gettext(message, **context)
 
 
 def describe_violation(error: RuleViolationError, translator: Translator) -> str:

@@ -6,12 +6,14 @@ from typing import TypeVar
 
 from pydantic import BaseModel, ValidationError
 from starlette.datastructures import FormData, QueryParams
-from wtforms import Field, Form, SelectChoice
+from wtforms import Field, Form, PasswordField, SelectChoice
 from wtforms.validators import Optional
+from wtforms.widgets import PasswordInput
 
 from tikra.back_office.form_errors import describe_validation_error, describe_violation
 from tikra.errors import RuleViolationError
 from tikra.i18n import LANGUAGE_NAMES, Translator
+from tikra.i18n import gettext_noop as _
 from tikra.services.input_fields import get_timezone_names
 
 # Labels a field as optional, and makes parse() pass None for it when it is blank.
@@ -59,6 +61,16 @@ class PageForm(Form):
             self[field_name].errors = [message]
         else:
             self.form_errors.append(message)
+
+
+class PasswordForm(PageForm):
+    """A password that an administrator chooses for someone else. It is kept after an error."""
+
+    password = PasswordField(
+        _("Password"),
+        description=_("At least 8 characters. Tikra does not send it, so pass it on yourself."),
+        widget=PasswordInput(hide_value=False),
+    )
 
 
 def _get_value(field: Field) -> object:

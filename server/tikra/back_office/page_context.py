@@ -17,6 +17,7 @@ from tikra.back_office.cookies import Cookie
 from tikra.back_office.csrf import build_csrf_token
 from tikra.back_office.flash import build_redirect
 from tikra.back_office.forms import PageForm
+from tikra.back_office.paths import get_path_with_query
 from tikra.back_office.templating import render_page
 from tikra.errors import RuleViolationError
 from tikra.i18n import Translator
@@ -107,6 +108,7 @@ class PageContext:
             "administrator": self.administrator,
             "organisation": self.organisation,
             "now": self.now,
+            "current_path": get_path_with_query(self.request),
             "csrf_token": build_csrf_token(self.request, self.request.cookies[Cookie.SESSION]),
         }
         status_code = HTTPStatus.UNPROCESSABLE_ENTITY if has_errors else HTTPStatus.OK

@@ -8,11 +8,13 @@ from fastapi import Request
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from tikra.back_office import labels
 from tikra.back_office.cookies import Cookie, delete_cookie
 from tikra.back_office.flash import read_flash
 from tikra.back_office.static_files import get_static_url
 from tikra.i18n import LANGUAGE_NAMES, TRANSLATIONS, Translator
 from tikra.models import Locale
+from tikra.services.code_format import format_code
 from tikra.services.pagination import MAX_PAGE_NUMBER
 
 
@@ -30,8 +32,10 @@ def _create_environment(locale: Locale) -> Environment:
     environment.globals.update(
         LANGUAGE_NAMES=LANGUAGE_NAMES,
         MAX_PAGE_NUMBER=MAX_PAGE_NUMBER,
+        format_code=format_code,
         generate_nonce=secrets.token_urlsafe,
         get_static_url=get_static_url,
+        labels=labels,
     )
     return environment
 

@@ -1,4 +1,4 @@
-"""Inter, subset to Latin and Latin Extended, for pages and PDFs. See inter/OFL.txt."""
+"""Inter for pages and PDFs, subset to Latin, Greek and Cyrillic. Its licence is inter/OFL.txt."""
 
 from pathlib import Path
 

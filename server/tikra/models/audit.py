@@ -41,7 +41,10 @@ class AuditAction(StrEnum):
 
 
 class AuditEvent(OrganisationRow, table=True):
-    __table_args__ = (Index(None, "organisation_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "organisation_id", "created_at", "id"),
+        Index(None, "actor_id", "created_at"),
+    )
 
     actor_kind: ActorKind
     actor_id: UUID | None = None

@@ -1,5 +1,6 @@
 import hashlib
 import secrets
+from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -66,6 +67,16 @@ async def revoke_api_key(
             now=now,
         )
     return api_key
+
+
+async def list_api_keys(session: AsyncSession, *, organisation_id: UUID) -> Sequence[ApiKey]:
+    """Return the active keys, then the revoked ones, each newest first."""
+    statement = (
+        select(ApiKey)
+        .where(ApiKey.organisation_id == organisation_id)
+        .order_by(col(ApiKey.revoked_at).is_not(None), col(ApiKey.created_at).desc())
+    )
+    return (await session.exec(statement)).all()
 
 
 async def authenticate_api_key(session: AsyncSession, *, secret: str) -> Actor:

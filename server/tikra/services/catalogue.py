@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError, PydanticKnownError
@@ -10,11 +10,11 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tikra.errors import ConflictError, Violation
-from tikra.models import AuditAction, CalendarUnit, EntitlementKind, ServicePreset
+from tikra.models import AuditAction, CalendarUnit, Entitlement, EntitlementKind, ServicePreset
 from tikra.services.audit import Actor, apply_changes, record_audit_event
 from tikra.services.dates import CALENDAR_UNIT_DELTAS
-from tikra.services.entitlements import EntitlementInput
-from tikra.services.input_fields import InputModel, Name, UseCount
+from tikra.services.entitlements import EntitlementInput, create_entitlement
+from tikra.services.input_fields import DateOrInstant, ExternalId, InputModel, Name, UseCount
 from tikra.services.organisations import lock_organisation
 from tikra.services.rows import get_row
 
@@ -43,6 +43,17 @@ class PresetInput(InputModel):
         if value is not None and info.data.get("kind") is EntitlementKind.ONE_TIME:
             raise PydanticCustomError("not_applicable", "Value must be null for kind one_time")
         return value
+
+
+class PresetPurchaseInput(InputModel):
+    """valid_until and uses default to the preset's values. external_id defaults to a random id."""
+
+    preset_id: UUID
+    customer_id: UUID
+    valid_from: DateOrInstant
+    valid_until: DateOrInstant | None = None
+    uses: UseCount | None = None
+    external_id: ExternalId | None = None
 
 
 def normalize_service_name(name: str) -> str:
@@ -75,6 +86,31 @@ def build_entitlement_input(
         period_uses=None if is_one_time else use_count,
         period_interval=preset.period_interval,
     )
+
+
+async def issue_preset(
+    session: AsyncSession, *, actor: Actor, data: PresetPurchaseInput, now: datetime
+) -> Entitlement:
+    """Create an entitlement from a preset. Unlike create_entitlement, refuse a repeat."""
+    preset = await get_row(
+        session, ServicePreset, organisation_id=actor.organisation_id, row_id=data.preset_id
+    )
+    entitlement_input = build_entitlement_input(
+        preset,
+        external_id=data.external_id or str(uuid4()),
+        customer_id=data.customer_id,
+        valid_from=data.valid_from,
+        valid_until=data.valid_until,
+        uses=data.uses,
+    )
+    entitlement = await create_entitlement(session, actor=actor, data=entitlement_input, now=now)
+    if entitlement.created_at != now:
+        raise ConflictError(
+            f"external_id {entitlement.external_id!r} already exists",
+            violation=Violation.EXTERNAL_ID_TAKEN,
+            field="external_id",
+        )
+    return entitlement
 
 
 async def list_presets(session: AsyncSession, *, organisation_id: UUID) -> Sequence[ServicePreset]:

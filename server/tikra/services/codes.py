@@ -44,6 +44,10 @@ class CodeInput(InputModel):
         return value
 
 
+class CodeReplacementInput(InputModel):
+    code: Code | None = None
+
+
 class CodeState(NamedTuple):
     """A code with its status and expiry at request time, and a ticket's entitlement."""
 
@@ -129,6 +133,26 @@ async def revoke_code(
         code.status = CodeStatus.REVOKED
         _record_code_event(session, AuditAction.CODE_REVOKED, actor=actor, code=code, now=now)
     return code
+
+
+async def replace_code(
+    session: AsyncSession, *, actor: Actor, code_id: UUID, data: CodeReplacementInput, now: datetime
+) -> CustomerCode:
+    """Revoke a code and return a new one with the same customer, kind and expiry."""
+    old_code = await get_row(
+        session, CustomerCode, organisation_id=actor.organisation_id, row_id=code_id
+    )
+    code_input = CodeInput(
+        customer_id=old_code.customer_id,
+        kind=old_code.kind,
+        entitlement_id=old_code.entitlement_id,
+        code=data.code,
+        expires_at=old_code.expires_at,
+    )
+    # Issuing first locks a ticket's entitlement before its code, in the order a redemption does.
+    new_code = await issue_code(session, actor=actor, data=code_input, now=now)
+    await revoke_code(session, actor=actor, code_id=code_id, now=now)
+    return new_code
 
 
 async def get_code_state(session: AsyncSession, *, code: CustomerCode, now: datetime) -> CodeState:

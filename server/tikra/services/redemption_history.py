@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, true
 from sqlmodel import and_, col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,12 +24,14 @@ STATUS_CONDITIONS: dict[RedemptionStatus, ColumnElement[bool]] = {
     RedemptionStatus.REVERSED: col(Redemption.reversed_at).is_not(None),
 }
 
+NEWEST_FIRST = (col(Redemption.created_at).desc(), col(Redemption.id).desc())
+
 _SELECT_RECORDS = (
     select(Redemption, Customer, Operator, Site)
     .join_from(Redemption, Customer)
     .join_from(Redemption, Operator)
     .join_from(Redemption, Site)
-    .order_by(col(Redemption.created_at).desc(), col(Redemption.id).desc())
+    .order_by(*NEWEST_FIRST)
 )
 
 
@@ -38,6 +40,11 @@ class RedemptionRecord(NamedTuple):
     customer: Customer
     operator: Operator
     site: Site
+
+
+class ServiceNames(NamedTuple):
+    service_name_en: str
+    service_name_lt: str
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -90,7 +97,9 @@ async def list_redemptions(
 async def get_redemption_page(
     session: AsyncSession, *, filters: RedemptionFilter, page_number: int
 ) -> Page[RedemptionRecord]:
-    statement = limit_to_page(_SELECT_RECORDS.where(*filters.build_conditions()), page_number)
+    # Select the ids first, so that the rows before the page are skipped without being joined.
+    ids = select(Redemption.id).where(*filters.build_conditions()).order_by(*NEWEST_FIRST)
+    statement = _SELECT_RECORDS.where(col(Redemption.id).in_(limit_to_page(ids, page_number)))
     return build_page(
         [RedemptionRecord(*row) for row in await session.exec(statement)], page_number
     )
@@ -120,3 +129,25 @@ async def list_operator_redemptions_today(
         created_before=get_next_day_start(today, timezone),
     )
     return await list_redemptions(session, filters=filters)
+
+
+async def list_redeemed_services(
+    session: AsyncSession, *, organisation_id: UUID
+) -> list[ServiceNames]:
+    """Return each service that has a redemption.
+
+    DISTINCT would read every redemption. This loose index scan reads one row per service.
+    """
+    first_service = (
+        select(Redemption.service_name_en, Redemption.service_name_lt)
+        .where(Redemption.organisation_id == organisation_id)
+        .order_by(Redemption.service_name_en)
+        .limit(1)
+    )
+    services = first_service.cte(recursive=True)
+    next_service = first_service.where(
+        col(Redemption.service_name_en) > services.c.service_name_en
+    ).lateral()
+    services = services.union_all(next_service.select().join_from(services, next_service, true()))
+    statement = select(services.c.service_name_en, services.c.service_name_lt)
+    return [ServiceNames(*row) for row in await session.exec(statement)]

@@ -1,12 +1,11 @@
 import secrets
-from datetime import datetime
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request, Response
 from pydantic import ValidationError
 from wtforms import EmailField, PasswordField
 
-from tikra.back_office.cookies import Cookie, get_settings, set_cookie
+from tikra.back_office.cookies import Cookie, set_cookie, set_session_cookies
 from tikra.back_office.csrf import build_csrf_token, check_csrf_token
 from tikra.back_office.dependencies import NextPath, SubmittedData
 from tikra.back_office.flash import build_redirect
@@ -21,10 +20,9 @@ from tikra.errors import (
     WrongCredentialsError,
 )
 from tikra.i18n import gettext_noop as _
-from tikra.models import Administrator, AuthSession, Locale
+from tikra.models import Administrator, Locale
 from tikra.services.sessions import start_session
 from tikra.services.sign_in import SignInRequest, verify_credentials
-from tikra.services.tokens import TokenKind, encode_token
 from tikra.web.dependencies import ClientIpAddress, DatabaseSession, Now
 from tikra.web.json_errors import HTTP_STATUSES
 
@@ -78,25 +76,6 @@ async def sign_in(
     response = build_redirect(request, get_local_path(next_path))
     set_session_cookies(request, response, administrator, auth_session, now=now)
     return response
-
-
-def set_session_cookies(
-    request: Request,
-    response: Response,
-    administrator: Administrator,
-    auth_session: AuthSession,
-    *,
-    now: datetime,
-) -> None:
-    token = encode_token(
-        TokenKind.BACK_OFFICE,
-        auth_uid=administrator.auth_uid,
-        session_id=auth_session.id,
-        secret_key=get_settings(request).secret_key,
-        now=now,
-    )
-    set_cookie(request, response, Cookie.SESSION, token)
-    set_cookie(request, response, Cookie.LOCALE, administrator.locale)
 
 
 def _render_form(request: Request, form: SignInForm, status_code: int) -> Response:

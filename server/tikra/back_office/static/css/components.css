@@ -112,6 +112,10 @@
   font-weight: 600;
 }
 
+.secondary-link {
+  color: var(--text-secondary);
+}
+
 .link:hover {
   text-decoration: underline;
 }
@@ -171,6 +175,18 @@ a.statistic:hover {
 .progress::-moz-progress-bar {
   border-radius: 4px;
   background: var(--progress-color, var(--accent));
+}
+
+.secret {
+  padding: 14px 16px;
+  border-radius: var(--control-radius);
+  background: var(--input-background);
+  font-size: 0.9375rem;
+  user-select: all;
+}
+
+.form > .description-list:first-of-type {
+  margin-block: -10px;
 }
 
 .description-list > div {

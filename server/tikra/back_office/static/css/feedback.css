@@ -9,6 +9,10 @@
   font-weight: 600;
 }
 
+.notice a {
+  text-decoration: underline;
+}
+
 .empty-state {
   display: flex;
   flex-direction: column;

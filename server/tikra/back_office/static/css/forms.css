@@ -8,7 +8,7 @@
 /* Fields side by side, as far as they fit. */
 .form-row {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(200px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(220px, 100%), 1fr));
   gap: 18px var(--gap);
 }
 
@@ -17,6 +17,32 @@
   flex-wrap: wrap;
   gap: 10px;
   margin-top: 4px;
+}
+
+.form-section {
+  margin-top: 4px;
+  padding-top: 20px;
+  border-top: 1px solid var(--border);
+}
+
+.disclosure summary {
+  width: fit-content;
+  padding-block: 4px;
+  color: var(--accent-text);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.disclosure .form-row {
+  margin-top: 14px;
+}
+
+/* Fields that do not apply to the chosen option. */
+.form:has([value='account']:checked) .ticket-only,
+.form:has([value='one_time']:checked) [data-field='period_interval'],
+.form:has([value='one_time']:checked) [data-field='uses'] .field-description,
+.form:has([data-kind='subscription']:checked) [data-field='with_ticket']:not(:has(:checked)) {
+  display: none;
 }
 
 .inline-form {
@@ -136,7 +162,7 @@ select.input {
 
 .options {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(200px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(220px, 100%), 1fr));
   gap: 10px var(--gap);
 }
 

@@ -22,6 +22,26 @@
   font-weight: 600;
 }
 
+/* The title's link covers the whole row. */
+.linked-row {
+  position: relative;
+}
+
+.linked-row .cell-title > a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.identifier {
+  display: inline-block;
+  max-width: 18ch;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  vertical-align: bottom;
+  white-space: nowrap;
+}
+
 /* A second line in a cell. */
 .cell-note {
   display: block;
@@ -122,6 +142,10 @@
     color: var(--text);
     font-size: 0.9375rem;
     font-weight: 600;
+  }
+
+  .table .cell-line {
+    flex-basis: 100%;
   }
 
   .table .cell-status {

@@ -22,6 +22,18 @@ addClickListener('[data-toggles-password]', (button) => {
   button.setAttribute('aria-pressed', String(wasHidden));
 });
 
+addClickListener('[data-toggles-expanded]', (button) => {
+  button.setAttribute('aria-expanded', String(button.getAttribute('aria-expanded') !== 'true'));
+});
+
+addClickListener('[data-copies]', async (button) => {
+  const source = document.getElementById(button.dataset.copies);
+  // The selection lets the user copy by hand if the browser refuses clipboard access.
+  getSelection().selectAllChildren(source);
+  await navigator.clipboard.writeText(source.textContent);
+  button.lastElementChild.textContent = button.dataset.copiedLabel;
+});
+
 document.addEventListener('submit', (event) => {
   const form = event.target;
   if (form.method !== 'post' || event.submitter?.formMethod === 'dialog') {

@@ -1,5 +1,5 @@
 {% macro navigation_link(section, icon_name, label) %}
-{% set is_current = request.url.path.split("/")[2] == section %}
+{% set is_current = section == current_section | default(request.url.path.split("/")[2]) %}
 <a class="navigation-link" href="/back-office/{{ section }}" {% if is_current %}aria-current="page"{% endif %}>
   {{ ui.icon(icon_name ~ "-bold" if is_current else icon_name) }}{{ label }}
 </a>
@@ -30,7 +30,7 @@
     <div class="navigation-group">
       {{ navigation_link("account", "account", _("My account")) }}
       {% set other_locale = "lt" if translator.locale == "en" else "en" %}
-      {% set query = {"locale": other_locale, "next": request.url.replace(scheme="", netloc="")} %}
+      {% set query = {"locale": other_locale, "next": current_path} %}
       <form method="post" action="/back-office/account/language?{{ query | urlencode }}">
         {{ forms.hidden_fields() }}
         <button class="navigation-link" lang="{{ other_locale }}">

@@ -35,7 +35,7 @@
   {{ icon_tile(icon_name) }}
   <p class="empty-state-title">{{ title }}</p>
   <p class="secondary">{{ text }}</p>
-  {{ caller() if caller }}
+  {{ caller() if caller is defined }}
 </div>
 {% endmacro %}
 

@@ -116,3 +116,32 @@
   </form>
 </dialog>
 {% endmacro %}
+
+{% macro search(text="") %}
+<form class="search" method="post" action="/back-office/customers" role="search">
+  {{ hidden_fields() }}
+  <input class="input" type="search" name="text" value="{{ text }}" placeholder="{{ _('Find a code or customer') }}" aria-label="{{ _('Find a code or customer') }}" autocomplete="off" spellcheck="false">
+  <button aria-label="{{ _('Search') }}">{{ ui.icon("search") }}</button>
+</form>
+{% endmacro %}
+
+{# The fields of form as the filters of a list. On a phone they are collapsed until one is set. #}
+{% macro filters(form) %}
+{% set is_filtered = form.errors or form.data.values() | select | list %}
+<form class="card filters" novalidate aria-label="{{ _('Filters') }}">
+  <button class="filters-toggle" type="button" aria-expanded="{{ 'true' if is_filtered else 'false' }}" data-toggles-expanded>
+    {{ ui.icon("filter") }}{{ _("Filters") }}
+  </button>
+  <div class="filters-fields">
+    {% for form_field in form %}
+    {{ field(form_field, mark_optional=false) }}
+    {% endfor %}
+    <div class="filters-actions">
+      <button class="button button-primary">{{ _("Apply") }}</button>
+      {% if is_filtered %}
+      {{ ui.button_link(request.url.path, _("Clear")) }}
+      {% endif %}
+    </div>
+  </div>
+</form>
+{% endmacro %}

@@ -1,0 +1,59 @@
+.filters-fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(210px, 100%), 1fr));
+  gap: 12px;
+}
+
+.filters-actions {
+  display: flex;
+  grid-column-end: -1;
+  gap: 8px;
+  align-items: start;
+  padding-top: 24px;
+}
+
+.filters-actions .button {
+  flex: 1;
+}
+
+.filters-toggle {
+  display: none;
+}
+
+@media (width >= 720px) {
+  .filters .input {
+    height: 40px;
+    border-radius: 12px;
+    font-size: 0.875rem;
+  }
+
+  .filters .button {
+    min-height: 40px;
+    padding-inline: 8px;
+    border-radius: 12px;
+  }
+}
+
+@media (width < 720px) {
+  .filters {
+    padding-block: 0;
+  }
+
+  .filters-toggle {
+    display: flex;
+    gap: 10px;
+    align-items: center;
+    width: 100%;
+    min-height: 52px;
+    background: url('../chevron.svg') right center / 16px no-repeat;
+    font-weight: 600;
+  }
+
+  .filters-toggle[aria-expanded='false'] + .filters-fields {
+    display: none;
+  }
+
+  .filters-actions {
+    padding-block: 4px 16px;
+  }
+}
