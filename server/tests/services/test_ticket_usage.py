@@ -75,7 +75,7 @@ async def test_valid_tickets_exclude_used_and_revoked_and_keep_their_numbers(fac
 
     tickets = await list_valid_tickets(factory, batch)
 
-    assert [ticket.number for ticket in tickets] == [2, 4]
+    assert [ticket.serial_number for ticket in tickets] == ["1-0002", "1-0004"]
 
 
 async def test_second_ticket_page_continues_numbering(factory):
@@ -83,7 +83,7 @@ async def test_second_ticket_page_continues_numbering(factory):
 
     page = await factory.call_service(get_ticket_page, batch=batch, page_number=2)
 
-    assert [ticket.number for ticket in page.items] == [26, 27]
+    assert [ticket.serial_number for ticket in page.items] == ["1-0026", "1-0027"]
 
 
 async def test_batch_page_counts_each_batch_separately_newest_first(factory):

@@ -1,13 +1,10 @@
 """Issuing and revoking batches of tickets."""
 
-from collections.abc import Sequence
-from datetime import date, datetime
-from typing import NamedTuple
+from datetime import datetime
 from uuid import UUID, uuid4
 
-from anyio import to_thread
 from pydantic import Field
-from sqlmodel import col, func, insert, select, update
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tikra.errors import InvalidInputError, Violation
@@ -21,13 +18,14 @@ from tikra.models import (
     ServicePreset,
     TicketBatch,
 )
-from tikra.models.base import Row
 from tikra.services.audit import Actor, record_audit_event
+from tikra.services.bulk_insert import insert_rows
 from tikra.services.catalogue import build_entitlement_input
+from tikra.services.code_format import generate_code
 from tikra.services.codes import CodeInput, build_code
 from tikra.services.dates import get_local_date
 from tikra.services.entitlements import build_entitlement
-from tikra.services.input_fields import InputModel, Name, UseCount
+from tikra.services.input_fields import DateOrInstant, InputModel, Name, UseCount
 from tikra.services.organisations import lock_organisation
 from tikra.services.rows import get_row
 
@@ -40,15 +38,9 @@ class TicketBatchInput(InputModel):
     preset_id: UUID
     ticket_count: int = Field(ge=1, le=MAX_TICKET_COUNT)
     uses: UseCount | None = None
-    valid_from: date | None = None
-    valid_until: date | None = None
+    valid_from: DateOrInstant | None = None
+    valid_until: DateOrInstant | None = None
     note: Name | None = None
-
-
-class _TicketRows(NamedTuple):
-    customer: Customer
-    entitlement: Entitlement
-    code: CustomerCode
 
 
 async def issue_ticket_batch(
@@ -58,19 +50,21 @@ async def issue_ticket_batch(
     preset = await get_row(
         session, ServicePreset, organisation_id=actor.organisation_id, row_id=data.preset_id
     )
-    batch_id = uuid4()
-    # Building thousands of entities on the event loop would delay lookups.
-    tickets = await to_thread.run_sync(
-        lambda: [
-            _build_ticket(preset, batch_id=batch_id, number=number, actor=actor, data=data, now=now)
-            for number in range(1, data.ticket_count + 1)
-        ]
-    )
-    entitlement = tickets[0].entitlement
-    _check_not_expired(entitlement, now=now)
+    entitlement = _build_prototype_entitlement(preset, actor=actor, data=data, now=now)
+    if entitlement.total_uses is None:
+        raise InvalidInputError(
+            f"presetId {preset.id} must be a one-time service, got {preset.kind}",
+            violation=Violation.TICKET_NOT_ALLOWED,
+            field="preset_id",
+        )
+    if entitlement.valid_until < now:
+        raise InvalidInputError(
+            f"validUntil must not be in the past, got {entitlement.valid_until.isoformat()}",
+            violation=Violation.VALID_UNTIL_TOO_EARLY,
+            field="valid_until",
+        )
 
     batch = TicketBatch(
-        id=batch_id,
         organisation_id=actor.organisation_id,
         created_at=now,
         number=await _allocate_batch_number(session, organisation_id=actor.organisation_id),
@@ -84,51 +78,24 @@ async def issue_ticket_batch(
     )
     session.add(batch)
     await session.flush()
-    await _insert_rows(session, [ticket.customer for ticket in tickets])
-    await _insert_rows(session, [ticket.entitlement for ticket in tickets])
-    await _insert_rows(session, [ticket.code for ticket in tickets])
+    await _insert_tickets(session, batch, entitlement, actor=actor, now=now)
     _record_batch_event(session, AuditAction.TICKET_BATCH_ISSUED, actor=actor, batch=batch, now=now)
     return batch
 
 
-def _build_ticket(
-    preset: ServicePreset,
-    *,
-    batch_id: UUID,
-    number: int,
-    actor: Actor,
-    data: TicketBatchInput,
-    now: datetime,
-) -> _TicketRows:
-    # The random part avoids the organisation's own ids. The padded number sorts a batch's tickets.
-    external_id = f"T-{batch_id.hex[:8].upper()}-{number:04}"
-    customer = Customer(
-        organisation_id=actor.organisation_id, external_id=external_id, created_at=now
-    )
+def _build_prototype_entitlement(
+    preset: ServicePreset, *, actor: Actor, data: TicketBatchInput, now: datetime
+) -> Entitlement:
+    """Return the entitlement that each ticket gets a copy of, with ids of its own."""
     entitlement_input = build_entitlement_input(
         preset,
-        external_id=external_id,
-        customer_id=customer.id,
+        external_id="prototype",
+        customer_id=uuid4(),
         valid_from=data.valid_from or get_local_date(now, actor.timezone),
         valid_until=data.valid_until,
         uses=data.uses,
     )
-    entitlement = build_entitlement(actor=actor, data=entitlement_input, now=now)
-    code_input = CodeInput(
-        customer_id=customer.id, kind=CodeKind.TICKET, entitlement_id=entitlement.id
-    )
-    code = build_code(actor=actor, data=code_input, entitlement=entitlement, now=now)
-    code.ticket_batch_id = batch_id
-    return _TicketRows(customer, entitlement, code)
-
-
-def _check_not_expired(entitlement: Entitlement, *, now: datetime) -> None:
-    if entitlement.valid_until < now:
-        raise InvalidInputError(
-            f"validUntil must not be in the past, got {entitlement.valid_until.isoformat()}",
-            violation=Violation.VALID_UNTIL_TOO_EARLY,
-            field="valid_until",
-        )
+    return build_entitlement(actor=actor, data=entitlement_input, now=now)
 
 
 async def _allocate_batch_number(session: AsyncSession, *, organisation_id: UUID) -> int:
@@ -139,8 +106,49 @@ async def _allocate_batch_number(session: AsyncSession, *, organisation_id: UUID
     return (await session.exec(statement)).one() + 1
 
 
-async def _insert_rows(session: AsyncSession, rows: Sequence[Row]) -> None:
-    await session.exec(insert(type(rows[0])), params=[row.model_dump() for row in rows])
+async def _insert_tickets(
+    session: AsyncSession,
+    batch: TicketBatch,
+    entitlement: Entitlement,
+    *,
+    actor: Actor,
+    now: datetime,
+) -> None:
+    """Copy column values, because constructing a table object costs more than inserting it."""
+    code_input = CodeInput(
+        customer_id=entitlement.customer_id, kind=CodeKind.TICKET, entitlement_id=entitlement.id
+    )
+    code = build_code(actor=actor, data=code_input, entitlement=entitlement, now=now)
+    customer_values = {"organisation_id": actor.organisation_id, "created_at": now}
+    entitlement_values = entitlement.model_dump()
+    code_values = code.model_dump() | {"ticket_batch_id": batch.id}
+
+    customers, entitlements, codes = [], [], []
+    for position in range(1, batch.ticket_count + 1):
+        # The random part avoids the organisation's own ids. The padded position sorts the tickets.
+        external_id = f"T-{batch.id.hex[:8].upper()}-{position:04}"
+        customer_id, entitlement_id = uuid4(), uuid4()
+        customers.append(dict(customer_values, id=customer_id, external_id=external_id))
+        entitlements.append(
+            dict(
+                entitlement_values,
+                id=entitlement_id,
+                external_id=external_id,
+                customer_id=customer_id,
+            )
+        )
+        codes.append(
+            dict(
+                code_values,
+                id=uuid4(),
+                code=generate_code(),
+                customer_id=customer_id,
+                entitlement_id=entitlement_id,
+            )
+        )
+    await insert_rows(session, Customer, iter(customers))
+    await insert_rows(session, Entitlement, iter(entitlements))
+    await insert_rows(session, CustomerCode, iter(codes))
 
 
 async def revoke_ticket_batch(

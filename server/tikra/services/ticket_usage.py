@@ -53,14 +53,11 @@ class BatchUsage(NamedTuple):
 
 
 class BatchTicket(NamedTuple):
+    # The batch's number and the position in it, such as 12-0042.
+    serial_number: str
     code: CustomerCode
     entitlement: Entitlement
     status: TicketStatus
-
-    @property
-    def number(self) -> int:
-        """The position in the batch, starting at 1."""
-        return int(self.entitlement.external_id.rpartition("-")[2])
 
 
 async def get_batch_usage(
@@ -105,7 +102,7 @@ async def get_ticket_page(
 ) -> Page[BatchTicket]:
     statement = limit_to_page(_SELECT_TICKETS, page_number)
     rows = await session.exec(statement, params={"batch_id": batch.id, "now": now})
-    return build_page([_build_ticket(*row) for row in rows], page_number)
+    return build_page([_build_ticket(batch, *row) for row in rows], page_number)
 
 
 async def list_valid_tickets(
@@ -113,8 +110,11 @@ async def list_valid_tickets(
 ) -> list[BatchTicket]:
     statement = _SELECT_TICKETS.where(_STATUS.in_([status.value for status in VALID_STATUSES]))
     rows = await session.exec(statement, params={"batch_id": batch.id, "now": now})
-    return [_build_ticket(*row) for row in rows]
+    return [_build_ticket(batch, *row) for row in rows]
 
 
-def _build_ticket(code: CustomerCode, entitlement: Entitlement, status: str) -> BatchTicket:
-    return BatchTicket(code, entitlement, TicketStatus(status))
+def _build_ticket(
+    batch: TicketBatch, code: CustomerCode, entitlement: Entitlement, status: str
+) -> BatchTicket:
+    position = entitlement.external_id.rpartition("-")[2]
+    return BatchTicket(f"{batch.number}-{position}", code, entitlement, TicketStatus(status))

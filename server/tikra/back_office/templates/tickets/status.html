@@ -1,0 +1,26 @@
+{% import "macros/components.html" as ui %}
+
+{# Keyed by TicketStatus. #}
+{% set STATUSES = {
+  "unused": {"icon": "ticket", "variant": "success", "label": _("Unused"), "total_label": _("Unused tickets")},
+  "partly_used": {"icon": "chart", "variant": "warning", "label": _("Partly used"), "total_label": _("Partly used tickets")},
+  "used": {"icon": "success", "variant": "neutral", "label": _("Used"), "total_label": _("Used tickets")},
+  "expired": {"icon": "clock", "variant": "neutral", "label": _("Expired"), "total_label": _("Expired tickets")},
+  "revoked": {"icon": "error", "variant": "error", "label": pgettext("ticket", "Revoked"), "total_label": _("Revoked tickets")},
+} %}
+
+{% macro ticket_badge(status) -%}
+{{ ui.badge(STATUSES[status].label, STATUSES[status].variant) }}
+{%- endmacro %}
+
+{% macro batch_badge(usage) -%}
+{% if usage.batch.revoked_at %}
+{{ ui.badge(_("Revoked"), "error") }}
+{% elif usage.valid_count %}
+{{ ui.badge(pgettext("batch", "Active"), "success") }}
+{% elif usage.status_counts["expired"] %}
+{{ ui.badge(_("Expired")) }}
+{% else %}
+{{ ui.badge(pgettext("batch", "Finished")) }}
+{% endif %}
+{%- endmacro %}

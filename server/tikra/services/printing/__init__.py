@@ -1,0 +1,1 @@
+"""Printable A4 sheets of tickets and customer codes."""
