@@ -6,6 +6,8 @@ import sys
 import structlog
 from structlog.typing import Processor
 
+_LIBRARY_LOGGER_NAMES = ("uvicorn", "celery", "kombu")
+
 
 def configure_logging() -> None:
     processors: list[Processor] = [
@@ -24,7 +26,8 @@ def configure_logging() -> None:
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
-    logging.getLogger("uvicorn").handlers = [handler]
+    for logger_name in _LIBRARY_LOGGER_NAMES:
+        logging.getLogger(logger_name).handlers = [handler]
 
     # Uvicorn's access log includes the query string, which holds the code of each lookup.
     access_logger = logging.getLogger("uvicorn.access")

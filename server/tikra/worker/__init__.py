@@ -1,0 +1,1 @@
+"""Scheduled work on Celery. The web server never imports this package."""
