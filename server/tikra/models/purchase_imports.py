@@ -76,6 +76,10 @@ class PurchaseImport(OrganisationRow, table=True):
 
     completed_at: datetime | None = None
 
+    @property
+    def is_confirmable(self) -> bool:
+        return self.completed_at is None and self.error_count == 0 and self.new_purchase_count > 0
+
 
 class PurchaseImportError(SQLModel, table=True):
     __tablename__ = "purchase_import_error"

@@ -33,13 +33,13 @@ async def write_upload(
         await file.write(to_json(rows))
 
 
-async def read_upload(*, upload_directory: Path, import_id: UUID) -> list[SourceRow] | None:
-    """Return the upload's rows, or None if it has been deleted."""
+async def read_upload(*, upload_directory: Path, import_id: UUID) -> list[SourceRow]:
+    """Return the upload's rows, or an empty list if it has been deleted."""
     try:
         async with aiofiles.open(_get_upload_path(upload_directory, import_id), "rb") as file:
             content = await file.read()
     except FileNotFoundError:
-        return None
+        return []
     return await to_thread.run_sync(_deserialize_rows, content)
 
 

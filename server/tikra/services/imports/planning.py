@@ -1,0 +1,125 @@
+"""Decides for each row whether it is a new purchase, an imported one or an error."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, field
+from datetime import date
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from pydantic import ValidationError
+
+from tikra.models import EntitlementKind, ImportColumn, RowErrorKind, ServicePreset
+from tikra.services.catalogue import build_entitlement_input
+from tikra.services.imports.code_checks import check_codes
+from tikra.services.imports.errors import RowError, build_row_error
+from tikra.services.imports.parsing import ParsedRow
+from tikra.services.imports.purchase_checks import check_leading_zeros, check_stored_purchase
+from tikra.services.imports.stored_data import StoredData
+
+
+class NewPurchase(NamedTuple):
+    """A row whose empty cells have been filled in from its preset."""
+
+    row: ParsedRow
+    entitlement_id: UUID
+    customer_row_id: UUID
+    preset: ServicePreset
+    uses: int | None
+    valid_from: date
+    valid_until: date
+
+
+@dataclass
+class ImportPlan:
+    """What confirming would write. It must not be written if it has errors."""
+
+    new_purchases: list[NewPurchase] = field(default_factory=list)
+    # Keyed by external id.
+    new_customer_row_ids: dict[str, UUID] = field(default_factory=dict)
+    # Each new code, with the first purchase that has it.
+    new_codes: dict[str, NewPurchase] = field(default_factory=dict)
+    errors: list[RowError] = field(default_factory=list)
+
+
+def plan_import(
+    rows: Sequence[ParsedRow], stored_data: StoredData, *, default_valid_from: date, timezone: str
+) -> ImportPlan:
+    plan = ImportPlan(errors=[*_check_purchase_ids(rows), *check_codes(rows, stored_data.codes)])
+    conflicting_row_numbers = {error.row_number for error in plan.errors}
+    for row in rows:
+        if row.purchase_id in stored_data.purchases:
+            plan.errors += row.errors
+            plan.errors += check_stored_purchase(row, stored_data, timezone=timezone)
+        elif errors := list(_check_new_purchase(row, stored_data, default_valid_from)):
+            plan.errors += errors
+        elif row.source.row_number not in conflicting_row_numbers:
+            _add_purchase(plan, row, stored_data, default_valid_from)
+    return plan
+
+
+def _check_purchase_ids(rows: Sequence[ParsedRow]) -> Iterator[RowError]:
+    """Even identical rows are errors, because they can be two paid items of one order."""
+    first_rows: dict[str, ParsedRow] = {}
+    for row in rows:
+        first_row = first_rows.setdefault(row.purchase_id, row)
+        if row.purchase_id and first_row is not row:
+            yield build_row_error(
+                row.source,
+                ImportColumn.PURCHASE_ID,
+                RowErrorKind.DUPLICATE_PURCHASE,
+                first_row.source.row_number,
+            )
+
+
+def _check_new_purchase(
+    row: ParsedRow, stored_data: StoredData, default_valid_from: date
+) -> Iterator[RowError]:
+    yield from row.errors
+    yield from check_leading_zeros(row, stored_data)
+
+    preset = stored_data.presets.get(row.service_name)
+    if row.service_name and preset is None:
+        yield build_row_error(row.source, ImportColumn.SERVICE, RowErrorKind.UNKNOWN_SERVICE)
+    if row.has_ticket and preset and preset.kind is not EntitlementKind.ONE_TIME:
+        yield build_row_error(row.source, ImportColumn.CODE_KIND, RowErrorKind.TICKET_NOT_ALLOWED)
+
+    has_valid_from_cell = row.source.get_cell(ImportColumn.VALID_FROM)
+    valid_from = row.valid_from if has_valid_from_cell else default_valid_from
+    if valid_from and row.valid_until and row.valid_until < valid_from:
+        kind = RowErrorKind.VALID_UNTIL_TOO_EARLY
+        yield build_row_error(row.source, ImportColumn.VALID_UNTIL, kind, valid_from)
+
+
+def _add_purchase(
+    plan: ImportPlan, row: ParsedRow, stored_data: StoredData, default_valid_from: date
+) -> None:
+    preset = stored_data.presets[row.service_name]
+    customer_row_id = stored_data.customer_row_ids.get(row.customer_id)
+    if customer_row_id is None:
+        customer_row_id = plan.new_customer_row_ids.setdefault(row.customer_id, uuid4())
+    try:
+        data = build_entitlement_input(
+            preset,
+            external_id=row.purchase_id,
+            customer_id=customer_row_id,
+            valid_from=row.valid_from or default_valid_from,
+            valid_until=row.valid_until,
+            uses=row.uses,
+        )
+    except ValidationError:
+        # Each cell is valid, but valid_from plus the preset's validity exceeds MAX_YEAR.
+        error = build_row_error(row.source, ImportColumn.VALID_FROM, RowErrorKind.INVALID_DATE)
+        plan.errors.append(error)
+        return
+    purchase = NewPurchase(
+        row=row,
+        entitlement_id=uuid4(),
+        customer_row_id=customer_row_id,
+        preset=preset,
+        uses=data.total_uses or data.period_uses,
+        valid_from=data.valid_from,
+        valid_until=data.valid_until,
+    )
+    plan.new_purchases.append(purchase)
+    if row.code and row.code not in stored_data.codes:
+        plan.new_codes.setdefault(row.code, purchase)
