@@ -80,6 +80,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // A Playwright fixture must destructure its first parameter, even if it uses none of it.
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['*.js', 'dev/*.js', '**/*.mjs'],
     languageOptions: { globals: globals.node },
   },

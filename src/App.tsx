@@ -35,7 +35,7 @@ export function App({ services }: Props) {
   );
 }
 
-export function AppContent() {
+function AppContent() {
   const isReady = useStartup();
   const { locale, themeMode } = useAppSelector((state) => state.preferences);
   const i18n = useMemo(() => createI18n(locale), [locale]);

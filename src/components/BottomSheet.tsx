@@ -53,6 +53,7 @@ export function BottomSheet({ title, isDismissible = true, actions, children, on
     .enabled(isDismissible)
     .onStart(() => scheduleOnRN(onDismiss));
 
+  // The offset exceeds the ScrollView's touch slop, so overflowing content scrolls instead.
   const drag = Gesture.Pan()
     .enabled(isDismissible)
     .activeOffsetY(spacing.card)
@@ -102,7 +103,12 @@ export function BottomSheet({ title, isDismissible = true, actions, children, on
             >
               {title}
             </AppText>
-            <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.section}>
+            <ScrollView
+              tabIndex={0}
+              bounces={false}
+              style={styles.scrollView}
+              contentContainerStyle={styles.section}
+            >
               {children}
             </ScrollView>
             <View style={styles.section}>{actions}</View>
@@ -125,5 +131,6 @@ const styles = StyleSheet.create({
   },
   handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: radius.full },
   title: { flexShrink: 0, marginTop: spacing.xs, paddingHorizontal: spacing.screen },
+  scrollView: { flexGrow: 0 },
   section: { gap: spacing.gap, paddingHorizontal: spacing.screen },
 });

@@ -19,13 +19,14 @@ type Props = {
 
 export function Notice({ tone, title, body, icon: Icon = Danger, action }: Props) {
   const { colors } = useTheme();
-  const { hasLargeText } = useBreakpoints();
+  const { isNarrow, hasLargeText } = useBreakpoints();
+  const isIconHidden = hasLargeText || (isNarrow && action !== undefined);
   useAnnouncement(title, body);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Background`] }]}>
       <View accessible role="alert" style={styles.message}>
-        {!hasLargeText && <Icon size={20} variant="Bold" color={colors[tone]} />}
+        {!isIconHidden && <Icon size={20} variant="Bold" color={colors[tone]} />}
         <View style={styles.texts}>
           <AppText variant="footnoteStrong" color={tone}>
             {title}

@@ -2,6 +2,7 @@
 export { default as ArrowLeft2 } from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 export { default as ArrowRight } from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 export { default as ArrowRight2 } from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
+export { default as BackSquare } from 'iconsax-react-nativejs/dist/cjs/BackSquare';
 export { default as Barcode } from 'iconsax-react-nativejs/dist/cjs/Barcode';
 export { default as Calendar } from 'iconsax-react-nativejs/dist/cjs/Calendar';
 export { default as CalendarRemove } from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
@@ -19,7 +20,7 @@ export { default as InfoCircle } from 'iconsax-react-nativejs/dist/cjs/InfoCircl
 export { default as Keyboard } from 'iconsax-react-nativejs/dist/cjs/Keyboard';
 export { default as Location } from 'iconsax-react-nativejs/dist/cjs/Location';
 export { default as Lock } from 'iconsax-react-nativejs/dist/cjs/Lock';
-export { default as SignInArrow } from 'iconsax-react-nativejs/dist/cjs/Login';
+export { default as SignInArrow } from 'iconsax-react-nativejs/dist/cjs/LoginCurve';
 export { default as SignOutArrow } from 'iconsax-react-nativejs/dist/cjs/LogoutCurve';
 export { default as MessageText1 } from 'iconsax-react-nativejs/dist/cjs/MessageText1';
 export { default as Mobile } from 'iconsax-react-nativejs/dist/cjs/Mobile';
@@ -27,7 +28,6 @@ export { default as Moon } from 'iconsax-react-nativejs/dist/cjs/Moon';
 export { default as Pause } from 'iconsax-react-nativejs/dist/cjs/Pause';
 export { default as ReceiptText } from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 export { default as Repeat } from 'iconsax-react-nativejs/dist/cjs/Repeat';
-export { default as RotateLeft } from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
 export { default as Scan } from 'iconsax-react-nativejs/dist/cjs/Scan';
 export { default as ScanBarcode } from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 export { default as Setting2 } from 'iconsax-react-nativejs/dist/cjs/Setting2';

@@ -41,7 +41,10 @@ function ToastCard({ tone, text1: title, text2: body }: ToastData & { tone: Toas
       <Card
         accessible
         role="alert"
-        style={[styles.card, { backgroundColor: colors.elevatedSurface }]}
+        style={[
+          styles.card,
+          { backgroundColor: colors.elevatedSurface, borderColor: colors.elevatedBorder },
+        ]}
       >
         <IconTile icon={tone === 'success' ? TickCircle : Danger} tone={tone} />
         <View style={styles.texts}>
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
     padding: spacing.gap,
+    borderWidth: 1,
     boxShadow: shadows.floating,
   },
   texts: { flex: 1 },

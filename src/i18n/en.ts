@@ -89,6 +89,7 @@ export const en = {
     nextStep: {
       requestNewCode: 'Ask the customer for a new code.',
       purchase: 'Direct the customer to purchase.',
+      returnLater: 'Ask the customer to come back when the service starts.',
       contactSupport: 'Ask the customer to contact support.',
       contactAdministrator:
         'Check the code and try again. If it still fails, contact your administrator.',
@@ -132,7 +133,7 @@ export const en = {
     after: 'After',
     unlimitedBody: 'No limit on uses this period.',
     submit: 'Confirm',
-    recentBody: 'Confirm only if the customer wants another use.',
+    recentBody: 'Confirm only if this is another use.',
     resumedBody: 'Confirming again never charges twice.',
     networkTitle: 'No connection – redemption not recorded. Retry',
     serverTitle: 'Server error – redemption not confirmed. Retry',

@@ -42,8 +42,8 @@ export const lt: LithuanianResource<typeof en> = {
   signIn: {
     audience: 'Darbuotojams',
     greeting: { morning: 'Labas rytas', afternoon: 'Laba diena', evening: 'Labas vakaras' },
-    subtitle: 'Prisijunkite ir skaitykite klientų kodus.',
-    login: 'El. paštas arba naudotojo vardas',
+    subtitle: 'Prisijunkite klientų kodams nuskaityti.',
+    login: 'El. paštas ar naudotojo vardas',
     password: 'Slaptažodis',
     showPassword: 'Rodyti slaptažodį',
     hidePassword: 'Slėpti slaptažodį',
@@ -99,6 +99,7 @@ export const lt: LithuanianResource<typeof en> = {
     nextStep: {
       requestNewCode: 'Paprašykite kliento naujo kodo.',
       purchase: 'Pasiūlykite klientui įsigyti paslaugą.',
+      returnLater: 'Paprašykite kliento atvykti, kai paslauga įsigalios.',
       contactSupport: 'Paprašykite kliento kreiptis į klientų aptarnavimą.',
       contactAdministrator:
         'Patikrinkite kodą ir bandykite dar kartą. Jei nepavyks, kreipkitės į administratorių.',
@@ -145,7 +146,7 @@ export const lt: LithuanianResource<typeof en> = {
     after: 'Liks',
     unlimitedBody: 'Šį laikotarpį kartų skaičius neribojamas.',
     submit: 'Patvirtinti',
-    recentBody: 'Patvirtinkite tik jei klientas nori pasinaudoti dar kartą.',
+    recentBody: 'Patvirtinkite tik tada, jei klientas nori pasinaudoti dar kartą.',
     resumedBody: 'Patvirtinus iš naujo, du kartus nenurašoma.',
     networkTitle: 'Nėra ryšio – panaudojimas neužregistruotas. Bandykite dar kartą',
     serverTitle: 'Serverio klaida – panaudojimas nepatvirtintas. Bandykite dar kartą',

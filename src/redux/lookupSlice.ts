@@ -31,17 +31,15 @@ const lookupSlice = createSlice({
     lookupReceived: (_state, action: PayloadAction<Lookup>) => action.payload,
     lookupCleared: () => null,
     lookupReloaded(state, { payload: response }: PayloadAction<LookupResponse>) {
-      if (!state) {
-        return;
+      for (const entitlement of response.entitlements) {
+        updateEntitlement(state, entitlement.id, entitlement);
       }
-      if (response.outcome === 'ALREADY_USED') {
+      if (state && response.outcome === 'ALREADY_USED') {
         // The operator has just redeemed the ticket's last use, so the outcome stays VALID.
         updateEntitlement(state, state.response.ticketEntitlementId, {
           remainingUses: 0,
           rejectionCode: 'ALREADY_USED',
         });
-      } else {
-        state.response = response;
       }
     },
   },
@@ -50,10 +48,9 @@ const lookupSlice = createSlice({
       .addCase(redemptionCompleted, (state, { payload: { entitlement } }) => {
         updateEntitlement(state, entitlement.id, entitlement);
       })
-      .addCase(pendingRedemptionFound, (state, { payload }) => {
-        const { entitlementId, redemption, operator } = payload;
+      .addCase(pendingRedemptionFound, (state, { payload: { redemption, operator } }) => {
         if (getRedemptionStatus(redemption) === 'redeemed') {
-          updateEntitlement(state, entitlementId, {
+          updateEntitlement(state, redemption.entitlementId, {
             lastRedemption: {
               id: redemption.id,
               createdAt: redemption.createdAt,

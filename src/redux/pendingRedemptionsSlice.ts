@@ -45,10 +45,10 @@ const pendingRedemptionsSlice = createSlice({
           delete state.byEntitlementId[payload.entitlementId];
         }
       })
-      .addCase(pendingRedemptionFound, (state, { payload }) => {
-        delete state.byEntitlementId[payload.entitlementId];
-        if (getRedemptionStatus(payload.redemption) === 'redeemed') {
-          state.notices.push(payload.redemption);
+      .addCase(pendingRedemptionFound, (state, { payload: { redemption } }) => {
+        delete state.byEntitlementId[redemption.entitlementId];
+        if (getRedemptionStatus(redemption) === 'redeemed') {
+          state.notices.push(redemption);
         }
       });
   },

@@ -17,7 +17,6 @@ export const redemptionFailed = createAction<RedemptionRequest & { errorCode: Ap
 
 /** The server has a redemption whose response the app never received. */
 export const pendingRedemptionFound = createAction<{
-  entitlementId: string;
   redemption: Redemption;
   operator: Operator;
 }>('redemption/pendingFound');

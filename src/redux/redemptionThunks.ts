@@ -83,9 +83,7 @@ function resolvePendingRedemption({
     }
 
     if (redemption) {
-      dispatch(
-        pendingRedemptionFound({ entitlementId, redemption, operator: selectOperator(state) }),
-      );
+      dispatch(pendingRedemptionFound({ redemption, operator: selectOperator(state) }));
       const displayedEntitlement = findEntitlement(state.lookup, entitlementId);
       if (displayedEntitlement && displayedEntitlement.lastRedemption?.id !== id) {
         await dispatch(reloadLookup());

@@ -4,6 +4,7 @@ export const lightColors = {
   background: '#F2F2F7',
   surface: '#FFFFFF',
   elevatedSurface: '#FFFFFF',
+  elevatedBorder: '#FFFFFF',
   inputBackground: '#F3F1EC',
   text: '#1C1917',
   textSecondary: '#6B645F',
@@ -45,6 +46,7 @@ export const darkColors: Colors = {
   background: '#141210',
   surface: '#221F1C',
   elevatedSurface: '#2E2A26',
+  elevatedBorder: '#57504A',
   inputBackground: '#2E2A26',
   text: '#FAFAF9',
   textSecondary: '#A8A29E',
@@ -77,6 +79,7 @@ export const cameraColors = {
   control: 'rgba(20, 18, 16, 0.72)',
   controlBorder: 'rgba(255, 255, 255, 0.22)',
   foreground: '#FFFFFF',
+  inactiveOpening: 'rgba(20, 18, 16, 0.45)',
   inactiveFrame: '#A8A29E',
 };
 

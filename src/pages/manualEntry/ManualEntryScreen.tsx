@@ -17,12 +17,14 @@ import { StackHeader } from '../../components/StackHeader';
 import { TextField } from '../../components/TextField';
 import { getValidationMessage } from '../../i18n/messages';
 import { useCodeLookup } from '../../redux/useCodeLookup';
+import { useBreakpoints } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { manualEntrySchema } from './manualEntrySchema';
 
 export function ManualEntryScreen() {
   const { t } = useTranslation();
   const { isLoading, errorCode, lookUpCode } = useCodeLookup();
+  const { isNarrow } = useBreakpoints();
   const inputRef = useRef<TextInput>(null);
 
   const form = useFormik({
@@ -58,7 +60,7 @@ export function ManualEntryScreen() {
             ref={inputRef}
             label={t('manualEntry.label')}
             icon={Barcode}
-            variant="code"
+            variant={isNarrow ? 'text' : 'code'}
             value={code}
             hint={t('manualEntry.hint')}
             error={form.touched.code ? getValidationMessage(t, form.errors.code) : undefined}
@@ -80,7 +82,7 @@ export function ManualEntryScreen() {
               )
             }
           />
-          {errorCode && <LookupErrorNotice errorCode={errorCode} />}
+          {errorCode && <LookupErrorNotice tone="warning" errorCode={errorCode} />}
           <PrimaryButton
             label={t(errorCode ? 'common.retry' : 'manualEntry.submit')}
             icon={ScanBarcode}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { CloseCircle, RotateLeft, TickCircle, type IconComponent } from '../../components/icons';
+import { CloseCircle, BackSquare, TickCircle, type IconComponent } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { getServiceName } from '../../domain/entitlements';
 import { getRedemptionStatus, type RedemptionStatus } from '../../domain/redemptions';
@@ -21,7 +21,7 @@ type Props = { redemption: Redemption };
 const STATUS_STYLES: Record<RedemptionStatus, { tone: Tone; icon: IconComponent }> = {
   redeemed: { tone: 'success', icon: TickCircle },
   rejected: { tone: 'error', icon: CloseCircle },
-  reversed: { tone: 'neutral', icon: RotateLeft },
+  reversed: { tone: 'neutral', icon: BackSquare },
 };
 
 export function RedemptionRow({ redemption }: Props) {

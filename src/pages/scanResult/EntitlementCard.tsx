@@ -49,7 +49,7 @@ export function EntitlementCard({ entitlement, isScannedTicket, onPress }: Props
             {isNarrow && rejectionChip}
           </View>
           {!isNarrow && rejectionChip}
-          {isEnabled && <ArrowRight2 size={18} color={colors.textSecondary} />}
+          {isEnabled && !isNarrow && <ArrowRight2 size={18} color={colors.textSecondary} />}
         </View>
         <EntitlementActivity entitlement={entitlement} />
       </Card>

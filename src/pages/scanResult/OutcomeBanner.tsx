@@ -24,6 +24,7 @@ type Props = {
   subtitle: string;
   /** Announced after the outcome, and not displayed. */
   announcementSuffix?: string;
+  hapticOverride?: HapticName;
 };
 
 const OUTCOME_SIGNALS: Record<LookupOutcome, { icon: IconComponent; haptic: HapticName }> = {
@@ -33,14 +34,15 @@ const OUTCOME_SIGNALS: Record<LookupOutcome, { icon: IconComponent; haptic: Hapt
   UNRECOGNISED: { icon: CloseCircle, haptic: 'error' },
 };
 
-export function OutcomeBanner({ outcome, subtitle, announcementSuffix }: Props) {
+export function OutcomeBanner({ outcome, subtitle, announcementSuffix, hapticOverride }: Props) {
   const { t } = useTranslation();
   const { isShort } = useBreakpoints();
   const gradientId = useId();
   const iconScale = useSharedValue(0.5);
   const iconStyle = useAnimatedStyle(() => ({ transform: [{ scale: iconScale.get() }] }));
 
-  const { icon: Icon, haptic } = OUTCOME_SIGNALS[outcome];
+  const Icon = OUTCOME_SIGNALS[outcome].icon;
+  const haptic = hapticOverride ?? OUTCOME_SIGNALS[outcome].haptic;
   const { gradient, text: color, iconBackground } = outcomeColors[outcome];
   const title = t(`result.outcome.${outcome}`);
   // The VALID banner is a row, which leaves the screen to the entitlements.

@@ -45,6 +45,7 @@ export function ValidResult({ customerLabel, response }: Props) {
         outcome="VALID"
         subtitle={customerLabel}
         announcementSuffix={hadNothingToRedeem ? t('result.nothingToRedeem') : undefined}
+        hapticOverride={hadNothingToRedeem ? 'warning' : undefined}
       />
       {hadNothingToRedeem && (
         <NothingToRedeemCard nextStep={t(`result.nextStep.${getNextStep(response)}`)} />

@@ -5,11 +5,14 @@ type NextStep = keyof typeof en.result.nextStep;
 
 /** For `VALID`, returns the step to take when the account has nothing to redeem. */
 export function getNextStep({ outcome, codeKind, entitlements }: LookupResponse): NextStep {
+  const rejectionCodes = entitlements.map((entitlement) => entitlement.rejectionCode);
+
   switch (outcome) {
     case 'VALID':
-      return entitlements.some(({ rejectionCode }) => rejectionCode === 'SUSPENDED')
-        ? 'contactSupport'
-        : 'purchase';
+      if (rejectionCodes.includes('SUSPENDED')) {
+        return 'contactSupport';
+      }
+      return rejectionCodes.includes('NOT_YET_VALID') ? 'returnLater' : 'purchase';
     case 'ALREADY_USED':
       return 'requestNewCode';
     case 'EXPIRED':

@@ -43,6 +43,7 @@ export function CameraOverlay({
 }: Props) {
   const { t } = useTranslation();
   const { site } = useAppSelector(selectOperator);
+  const hasNotices = useAppSelector((state) => state.pendingRedemptions.notices.length > 0);
   const { height } = useWindowDimensions();
   const { isShort } = useBreakpoints();
   const { top: statusBarHeight } = useSafeAreaInsets();
@@ -51,6 +52,7 @@ export function CameraOverlay({
   const idleStatus: ScanStatus = isOffline ? 'offline' : 'ready';
   const status = isLoading ? 'loading' : idleStatus;
   const hasLookupError = errorCode !== null && !isOffline;
+  const hasBanner = isOffline || hasLookupError || hasNotices;
 
   return (
     <>
@@ -84,20 +86,19 @@ export function CameraOverlay({
             <RecordedRedemptionNotices />
             <View style={styles.headerRow}>
               {isOffline && <OfflineBanner />}
-              {hasLookupError && <LookupErrorNotice errorCode={errorCode} />}
+              {hasLookupError && <LookupErrorNotice tone="urgent" errorCode={errorCode} />}
             </View>
           </View>
         </View>
 
-        <Viewfinder status={status} isCollapsed={isShort && (isOffline || hasLookupError)} />
+        <Viewfinder status={status} isCollapsed={isShort && hasBanner} />
 
         <View style={[styles.scrim, styles.footer, { paddingBottom: bottomWithTabBar }]}>
           <View style={styles.caption}>
-            {hasLookupError ? (
+            {hasLookupError && (
               <PrimaryButton label={t('common.retry')} icon={Repeat} onPress={onRetry} />
-            ) : (
-              <ScanCaption status={status} />
             )}
+            {!hasLookupError && !(isShort && hasNotices) && <ScanCaption status={status} />}
           </View>
           <View style={[styles.manualEntry, isLoading && styles.disabled]}>
             <ScalePressable

@@ -48,15 +48,17 @@ export function Viewfinder({ status, isCollapsed }: Props) {
     top: STROKE_WIDTH / 2,
     bottom: height - STROKE_WIDTH / 2,
   });
+  const openingPath = `M${cornerPaths.join(' L')} Z`;
 
   return (
     <View aria-hidden>
       <Svg width={width} height={height}>
         <Path
-          d={`M0 0 H${width} V${height} H0 Z M${cornerPaths.join(' L')} Z`}
+          d={`M0 0 H${width} V${height} H0 Z ${openingPath}`}
           fill={cameraColors.scrim}
           fillRule="evenodd"
         />
+        {status !== 'ready' && <Path d={openingPath} fill={cameraColors.inactiveOpening} />}
         <Path
           d={`M${cornerPaths.join(' M')}`}
           fill="none"
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
     width: 76,
     height: 76,
     borderRadius: radius.full,
-    backgroundColor: cameraColors.control,
+    backgroundColor: cameraColors.background,
   },
 });

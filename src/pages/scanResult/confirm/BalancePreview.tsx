@@ -39,7 +39,7 @@ export function BalancePreview({ remainingUses }: Props) {
       <View style={iconStyle}>
         <ArrowRight size={20} color={colors.text} />
       </View>
-      <Balance label={t('confirm.after')} count={remainingUses - 1} color="text" />
+      <Balance label={t('confirm.after')} count={Math.max(remainingUses - 1, 0)} color="text" />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CloudCross, RotateLeft } from '../../../components/icons';
+import { CloudCross, BackSquare } from '../../../components/icons';
 import { Notice } from '../../../components/Notice';
 import { playHaptic } from '../../../feedback/haptics';
 import type { RedemptionFailure } from '../../../redux/confirmationSlice';
@@ -42,7 +42,7 @@ export function FailureNotice({ failure }: Props) {
       return (
         <Notice
           tone="warning"
-          icon={RotateLeft}
+          icon={BackSquare}
           title={t('redemptions.status.reversed')}
           body={t('confirm.reversedBody')}
         />
