@@ -67,8 +67,7 @@ async def test_preview_shows_counts_and_rows(back_office):
     ]
     assert get_table_rows(response) == [
         [
-            "2",
-            "P-1",
+            "P-1 Row 2",
             "C-1",
             "Premium car wash 3 uses",
             "CARD0001 Account code",
@@ -159,7 +158,7 @@ async def test_ignored_column_is_named_and_not_stored(back_office, upload_direct
     response = await upload_file(back_office, content)
 
     [upload_path] = upload_directory.iterdir()
-    assert get_notices(response) == ["Ignored columns: Email."]
+    assert get_texts(response, ".import-ignored-columns") == ["Ignored columns: Email."]
     assert b"client@example.com" not in upload_path.read_bytes()
 
 

@@ -104,7 +104,7 @@ _ROW_ERROR_MESSAGES = {
     ),
     RowErrorKind.AMBIGUOUS_DATE: RowErrorMessages(
         _("Ambiguous date: the order of day, month and year is unclear"),
-        _("Start with the four-digit year, as in 2027-03-31."),
+        _("Use the form 2027-03-31, with the four-digit year first."),
     ),
     RowErrorKind.UNKNOWN_SERVICE: RowErrorMessages(
         _("No service has this name"),

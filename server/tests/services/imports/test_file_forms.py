@@ -150,8 +150,9 @@ def test_numeric_cell_keeps_every_digit_of_ean_13():
     assert row.code == "4771234567893"
 
 
-def test_numeric_cell_beyond_excel_precision_is_an_error():
-    [row] = parse_file("a.xlsx", build_xlsx([HEADER, build_row(code=9440123456789010)]))
+@pytest.mark.parametrize("value", [9440123456789010, date(2027, 1, 1)])
+def test_code_that_excel_rounded_or_made_a_date_is_an_error(value):
+    [row] = parse_file("a.xlsx", build_xlsx([HEADER, build_row(code=value)]))
 
     assert [error.kind for error in row.errors] == ["converted_to_number"]
 

@@ -18,9 +18,16 @@ _USE_COUNT_ADAPTER: TypeAdapter[int] = TypeAdapter(UseCount)
 
 # #N/A, #REF!, #NAME? and their translations.
 _FORMULA_ERROR = re.compile(r"#(N/A|[\w/]+[!?])")
-_SCIENTIFIC_NOTATION = re.compile(r"\d(E\+|[.,]\d+E\+?)\d{1,3}", re.IGNORECASE)
-# 1001.0 and 4,771,234,567,893 are valid text, but no longer the original id or code.
-_FORMATTED_NUMBER = re.compile(r"[\d\s]+[.,]00?|\d{1,3}((,\d{3})+|(\.\d{3}){2,})([.,]00?)?")
+# Valid as text, but no longer the original id or code.
+_CONVERTED_VALUE = re.compile(
+    r"""
+    \d (E\+ | [.,]\d+E\+?) \d{1,3}                      # 4,77123E+12
+    | [\d\s]+ [.,]00?                                   # 1001.0
+    | \d{1,3} ((,\d{3})+ | (\.\d{3}){2,}) ([.,]00?)?    # 4,771,234,567,893
+    | \d{4}-\d\d-\d\d\ 00:00:00                         # A date cell, typed as 2027-01
+    """,
+    re.VERBOSE | re.IGNORECASE,
+)
 # Three zeros are excluded, because 1.000 can mean a thousand.
 _WHOLE_NUMBER = re.compile(r"([0-9]+)([.,]00?)?")
 
@@ -61,7 +68,7 @@ def parse_use_count(text: str) -> int:
 def _check_spreadsheet_damage(text: str) -> None:
     if _FORMULA_ERROR.fullmatch(text):
         raise CellError(RowErrorKind.FORMULA_ERROR)
-    if _SCIENTIFIC_NOTATION.fullmatch(text) or _FORMATTED_NUMBER.fullmatch(text):
+    if _CONVERTED_VALUE.fullmatch(text):
         raise CellError(RowErrorKind.CONVERTED_TO_NUMBER)
 
 

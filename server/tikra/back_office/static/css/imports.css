@@ -3,9 +3,7 @@
 .drop-zone {
   position: relative;
   display: grid;
-  gap: 2px;
   place-content: center;
-  justify-items: center;
   min-height: 184px;
   padding: 20px;
   border: 1.5px dashed color-mix(in srgb, var(--text-secondary) 55%, transparent);
@@ -51,17 +49,11 @@
 }
 
 .drop-zone .icon-tile {
-  margin-bottom: 8px;
+  margin: 0 auto 10px;
 }
 
-.drop-zone-file-name,
-.drop-zone-file-name:empty + label {
-  font-size: 1rem;
-  font-weight: 700;
-}
-
-.drop-zone:has(.drop-zone-file-name:empty) .variant-success,
-.drop-zone:not(:has(.drop-zone-file-name:empty)) .variant-accent,
+.drop-zone:has(#file-name:empty) .drop-zone-selection,
+.drop-zone:has(#file-name:not(:empty)) .drop-zone-prompt,
 .import-upload .field-error:has(span:empty) {
   display: none;
 }
@@ -150,6 +142,14 @@
   margin-top: 0;
 }
 
+.import-ignored-columns {
+  display: flex;
+  gap: 8px;
+  margin-top: 16px;
+  padding-top: 14px;
+  border-top: 1px solid var(--border);
+}
+
 .import-causes {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
@@ -200,6 +200,10 @@
 @media (width >= 720px) {
   .import-error-links {
     margin-left: auto;
+  }
+
+  .import-cell-line {
+    min-width: 6.5rem;
   }
 }
 

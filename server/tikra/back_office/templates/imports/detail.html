@@ -4,9 +4,14 @@
 {% block subtitle %}{{ translator.format_timestamp(purchase_import.created_at, now) }} · {{ purchase_import.uploaded_by }}{% endblock %}
 
 {% block content %}
-<section class="card">{% block summary required %}{% endblock %}</section>
-{% if purchase_import.ignored_headers %}
-{{ ui.notice(_("Ignored columns: %(headers)s.", headers=purchase_import.ignored_headers | join(", "))) }}
-{% endif %}
+<section class="card">
+  {% block summary required %}{% endblock %}
+  {% if purchase_import.ignored_headers %}
+  <p class="import-ignored-columns secondary">
+    {{ ui.icon("eye-slash") }}
+    {{ _("Ignored columns: %(headers)s.", headers=purchase_import.ignored_headers | join(", ")) }}
+  </p>
+  {% endif %}
+</section>
 {% block rows required %}{% endblock %}
 {% endblock %}

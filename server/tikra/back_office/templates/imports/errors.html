@@ -15,6 +15,7 @@
 {% endblock %}
 
 {% block rows %}
+{% if errors.number == 1 %}
 <div class="statistics">
   {{ ui.statistic(_("Rows in the file"), translator.format_number(purchase_import.row_count), "document", "accent") }}
   {{ ui.statistic(_("With errors"), translator.format_number(purchase_import.invalid_row_count), "error", "error") }}
@@ -37,6 +38,7 @@
     {% endfor %}
   </ul>
 </section>
+{% endif %}
 
 <section class="card" id="errors">
   <div class="card-header">

@@ -16,7 +16,7 @@
 <section class="card">
   <div class="card-header"><h2>{{ _("Import history") }}</h2></div>
   {% if imports.items %}
-  {% call tables.table([_("File"), _("Uploaded"), _("Uploaded by"), _("Rows"), _("Purchases added"), _("Status")], has_actions=false) %}
+  {% call tables.table([_("File"), _("Uploaded"), _("Uploaded by"), _("Rows"), _("Purchases added"), _("Status")]) %}
     {% for item in imports.items %}
     <tr>
       <td class="cell-title"><a href="/back-office/imports/{{ item.id }}">{{ item.file_name }}</a></td>
@@ -25,6 +25,7 @@
       <td data-label="{{ _('Rows') }}">{{ translator.format_number(item.row_count) }}</td>
       <td data-label="{{ _('Purchases added') }}">{{ translator.format_number(item.new_purchase_count) if item.completed_at else "–" }}</td>
       <td class="cell-status">{{ import_ui.status_badge(item) }}</td>
+      <td class="cell-actions"><a class="link" href="/back-office/imports/{{ item.id }}">{{ _("Open") }}</a></td>
     </tr>
     {% endfor %}
   {% endcall %}

@@ -56,11 +56,13 @@
     <p class="secondary">{{ _("First %(sample_count)s of %(count)s", sample_count=samples | length, count=formatted_count) }}</p>
     {% endif %}
   </div>
-  {% call tables.table([_("Row"), _("Purchase"), _("Customer"), _("Service"), _("Code"), _("Valid from"), _("Valid until")], has_actions=false) %}
+  {% call tables.table([_("Purchase"), _("Customer"), _("Service"), _("Code"), _("Valid from"), _("Valid until")], has_actions=false) %}
     {% for sample in samples %}
     <tr>
-      <td class="cell-status secondary" data-label="{{ _('Row') }}">{{ sample.row_number }}</td>
-      <td class="cell-title">{{ sample.purchase_id }}</td>
+      <td class="cell-title import-cell-line">
+        {{ sample.purchase_id }}
+        <span class="cell-note">{{ _("Row %(number)s", number=sample.row_number) }}</span>
+      </td>
       <td class="import-cell-line" data-label="{{ _('Customer') }}">{{ sample.customer_id }}</td>
       <td class="import-cell-line">
         {{ translator.get_service_name(sample) }}

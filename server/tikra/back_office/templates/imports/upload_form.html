@@ -8,16 +8,22 @@
       name="file"
       type="file"
       accept="{{ accepted_suffixes | join(',') }}"
+      aria-labelledby="file-label"
       aria-describedby="file-limits file-error"
       aria-invalid="{{ 'true' if form.file.errors else 'false' }}"
       data-max-bytes="{{ max_file_bytes }}"
       data-too-large-message="{{ messages.describe_file_error('too_large') }}"
     >
-    {{ ui.icon_tile("upload") }}
-    {{ ui.icon_tile("document", "success") }}
-    <p class="drop-zone-file-name" id="file-name"></p>
-    <label for="file">{{ _("Choose a file or drop it here") }}</label>
-    <p class="field-description" id="file-limits">{{ _("CSV or XLSX, up to %(max_megabytes)s MB and %(max_row_count)s rows", **messages.limits) }}</p>
+    <div class="drop-zone-prompt">
+      {{ ui.icon_tile("upload") }}
+      <p class="empty-state-title" id="file-label">{{ _("Choose a file or drop it here") }}</p>
+      <p class="field-description" id="file-limits">{{ _("CSV or XLSX, up to %(max_megabytes)s MB and %(max_row_count)s rows", **messages.limits) }}</p>
+    </div>
+    <div class="drop-zone-selection">
+      {{ ui.icon_tile("document", "success") }}
+      <p class="empty-state-title" id="file-name"></p>
+      <p class="field-description">{{ _("Choose another file") }}</p>
+    </div>
   </div>
   <p class="field-error" role="alert">{{ ui.icon("warning-bold") }}<span id="file-error">{{ form.file.errors | join(" ") }}</span></p>
   <div class="form-actions">
