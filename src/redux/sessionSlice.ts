@@ -49,8 +49,9 @@ const sessionSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(signIn.pending, () => initialState)
-      .addCase(signIn.rejected, (state, action) => {
-        state.errorCode = action.error.code;
+      .addCase(signIn.rejected, (state, { error }) => {
+        // The server refuses as invalid only credentials that no account can have.
+        state.errorCode = error.code === 'VALIDATION_ERROR' ? 'WRONG_CREDENTIALS' : error.code;
       })
       .addMatcher(
         isFulfilled(loadSession, signIn, fetchOperator, saveOperatorLocale),
