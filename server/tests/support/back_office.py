@@ -1,5 +1,7 @@
 """A back-office client, and functions that read its pages."""
 
+import csv
+import io
 import secrets
 
 from bs4 import BeautifulSoup
@@ -73,3 +75,18 @@ def get_table_rows(response, selector="main"):
         [get_text(cell) for cell in row.select("td:not(.cell-actions)")]
         for row in parse_html(response).select(f"{selector} tbody tr")
     ]
+
+
+def get_field_value(response, name):
+    return parse_html(response).select_one(f"input[name={name}]")["value"]
+
+
+def get_link(response, text):
+    """Return the absolute URL of the first link that is labelled text."""
+    links = (link for link in parse_html(response).select("a") if get_text(link) == text)
+    return response.url.join(next(links)["href"])
+
+
+def parse_csv(response, delimiter=","):
+    text = response.content.decode("utf-8-sig")
+    return list(csv.DictReader(io.StringIO(text), delimiter=delimiter))

@@ -29,7 +29,7 @@ class CustomerForm(PageForm):
         description=_("The ID from your own system, not a name. Staff see its last 3 characters."),
     )
     with_code = BooleanField(
-        _("Issue an account code"), description=_("Opens all of the customer’s services.")
+        _("Issue an account code"), description=_("A card that lasts across all purchases.")
     )
 
 

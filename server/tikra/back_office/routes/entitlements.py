@@ -23,7 +23,7 @@ router = APIRouter()
 class PurchaseForm(PageForm):
     preset_id = RadioField(_("Service"))
     with_ticket = BooleanField(
-        _("Also issue a ticket"), description=_("For a one-time service. Ends with its last use.")
+        _("Also issue a ticket"), description=_("Opens the account until its service is used up.")
     )
     valid_from = DateField(_("Valid from"))
     valid_until = DateField(_("Valid until"), OPTIONAL)

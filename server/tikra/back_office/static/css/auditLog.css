@@ -39,6 +39,7 @@
 }
 
 .audit-sentence a {
+  display: inline-block;
   color: var(--accent-text);
   text-decoration: underline var(--accent-muted);
   text-underline-offset: 3px;

@@ -6,14 +6,9 @@
 
 .filters-actions {
   display: flex;
-  grid-column-end: -1;
   gap: 8px;
   align-items: start;
   padding-top: 24px;
-}
-
-.filters-actions .button {
-  flex: 1;
 }
 
 .filters-toggle {
@@ -29,7 +24,6 @@
 
   .filters .button {
     min-height: 40px;
-    padding-inline: 8px;
     border-radius: 12px;
   }
 }
@@ -55,5 +49,9 @@
 
   .filters-actions {
     padding-block: 4px 16px;
+  }
+
+  .filters-actions .button {
+    flex: 1;
   }
 }

@@ -2,6 +2,10 @@
   display: flex;
   flex-direction: column;
   gap: 18px;
+}
+
+.form,
+.page > .notice:has(+ .form) {
   max-width: 680px;
 }
 

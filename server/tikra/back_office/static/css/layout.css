@@ -129,6 +129,13 @@
   text-wrap: balance;
 }
 
+/* The dark surface is close to the background tint, so controls on the tint get an outline. */
+@media (prefers-color-scheme: dark) {
+  .page-actions :is(.input, .button:not(.button-primary)) {
+    box-shadow: 0 0 0 1px rgb(255 255 255 / 10%);
+  }
+}
+
 @media (width < 1180px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);

@@ -181,3 +181,22 @@
     min-height: 44px;
   }
 }
+
+@media (width < 360px) {
+  .brand-large {
+    gap: 10px;
+  }
+
+  .brand-large img {
+    width: 44px;
+    height: 44px;
+  }
+
+  .brand-large strong {
+    font-size: 1.5rem;
+  }
+
+  .tabs a {
+    padding-inline: 12px;
+  }
+}

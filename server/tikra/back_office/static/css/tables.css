@@ -161,6 +161,15 @@
     font-size: 0.875rem;
   }
 
+  .table .cell-actions:has(> a:only-child) {
+    flex-basis: auto;
+    margin: 0 0 0 auto;
+  }
+
+  .table .identifier {
+    color: var(--text);
+  }
+
   .table .cell-actions:not(:has(*)) {
     display: none;
   }

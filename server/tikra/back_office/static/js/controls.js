@@ -36,6 +36,13 @@ addClickListener('[data-copies]', async (button) => {
 
 document.addEventListener('submit', (event) => {
   const form = event.target;
+  // A half-typed date would be sent as empty, which an optional field accepts.
+  const unreadableInput = [...form.elements].find((element) => element.validity.badInput);
+  if (unreadableInput) {
+    event.preventDefault();
+    unreadableInput.reportValidity();
+    return;
+  }
   if (form.method !== 'post' || event.submitter?.formMethod === 'dialog') {
     return;
   }

@@ -6,7 +6,7 @@
 {% call forms.card(form, _("Add service"), customer_path) %}
   {{ forms.radio_group(form.preset_id, descriptions) }}
   {{ forms.checkbox(form.with_ticket) }}
-  <details class="disclosure" {{ "open" if form.errors }}>
+  <details class="disclosure" {{ "open" if form.errors | reject("eq", "preset_id") | list }}>
     <summary>{{ _("Change the dates or uses") }}</summary>
     <div class="form-row">
       {{ forms.field(form.valid_from) }}

@@ -21,7 +21,7 @@
       {{ navigation_link("tickets", "ticket", _("Tickets")) }}
       {{ navigation_link("imports", "upload", _("Import")) }}
       {{ navigation_link("services", "services", _("Services")) }}
-      {{ navigation_link("staff", "staff", _("Staff")) }}
+      {{ navigation_link("staff", "staff", pgettext("section", "Staff")) }}
       {{ navigation_link("sites", "site", _("Sites")) }}
       {{ navigation_link("api-keys", "key", _("API keys")) }}
       {{ navigation_link("audit-log", "audit", _("Audit log")) }}

@@ -11,7 +11,11 @@
     <td lang="{{ account.locale }}">{{ LANGUAGE_NAMES[account.locale] }}</td>
     <td data-label="{{ _('Added') }}">{{ translator.format_local_date(account.created_at) }}</td>
     <td class="cell-status">{{ staff.status_badge(account) }}</td>
-    <td class="cell-actions">{{ staff.status_button(account, account.login, "/back-office/staff/administrators/" ~ account.id) }}</td>
+    <td class="cell-actions">
+      {% if account.id != administrator.id %}
+      {{ staff.status_button(account, account.login, "/back-office/staff/administrators/" ~ account.id) }}
+      {% endif %}
+    </td>
   </tr>
   {% endfor %}
 {% endcall %}

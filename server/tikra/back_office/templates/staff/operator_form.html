@@ -1,6 +1,6 @@
 {% extends "layouts/page.html" %}
 {% block title %}{{ operator.display_name if operator else _("New operator") }}{% endblock %}
-{% block breadcrumbs %}{{ ui.breadcrumb("/back-office/staff", _("Staff")) }}{% endblock %}
+{% block breadcrumbs %}{{ ui.breadcrumb("/back-office/staff", pgettext("section", "Staff")) }}{% endblock %}
 
 {% block content %}
 {% if form.site_id.choices %}

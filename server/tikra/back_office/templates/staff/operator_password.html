@@ -2,7 +2,7 @@
 {% block title %}{{ _("Reset password") }}{% endblock %}
 
 {% block breadcrumbs %}
-{{ ui.breadcrumb("/back-office/staff", _("Staff")) }}
+{{ ui.breadcrumb("/back-office/staff", pgettext("section", "Staff")) }}
 {{ ui.breadcrumb("/back-office/staff/operators/" ~ operator.id, operator.display_name) }}
 {% endblock %}
 
