@@ -7,7 +7,10 @@ export const browserStorage: SecureStorage = {
   removeItem: async (key) => localStorage.removeItem(key),
 };
 
-/** Makes expo-camera's browser decoder load its WebAssembly from public/ instead of a CDN. */
+/**
+ * Makes expo-camera's browser decoder load its WebAssembly from public/ instead of a CDN.
+ * The `postinstall` script copies the file there.
+ */
 export async function configureBarcodeDecoder(): Promise<void> {
   const { prepareZXingModule } = await import('barcode-detector');
   prepareZXingModule({ overrides: { locateFile: (fileName: string) => `/${fileName}` } });
