@@ -69,7 +69,7 @@ _SELECT_BALANCES = _BalanceSelect(Entitlement, _HAS_USED_TICKET, _LAST_REDEMPTIO
 _SELECT_ONE_BALANCE = _SELECT_BALANCES.where(col(Entitlement.id) == bindparam("entitlement_id"))
 _SELECT_CUSTOMER_BALANCES = _SELECT_BALANCES.where(
     col(Entitlement.customer_id) == bindparam("customer_id")
-).order_by(col(Entitlement.valid_until), col(Entitlement.id))
+).order_by(col(Entitlement.valid_until), col(Entitlement.created_at), col(Entitlement.id))
 _SELECT_RECENT_BALANCES = _SELECT_CUSTOMER_BALANCES.where(
     col(Entitlement.valid_until) >= bindparam("cutoff"),
     or_(
