@@ -8,14 +8,15 @@ export type Symbology = 'QRCode' | 'Code128' | 'EAN13';
 
 type Rectangle = { x: number; y: number; width: number; height: number };
 
-const FRAME_WIDTH = 600;
-const FRAME_HEIGHT = 1200;
+const FRAME_WIDTH = 480;
+const FRAME_HEIGHT = 960;
 const Y4M_HEADER = `YUV4MPEG2 W${FRAME_WIDTH} H${FRAME_HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`;
 const NEUTRAL_CHROMA = Buffer.alloc((FRAME_WIDTH * FRAME_HEIGHT) / 2, 128);
 const LUMA = { black: 16, background: 88, white: 235 };
 
-const QUIET_ZONE_PIXELS = 32;
-const MODULE_PIXELS: Record<Symbology, number> = { QRCode: 9, Code128: 2, EAN13: 3 };
+const VIEWFINDER_CENTER_Y = FRAME_HEIGHT * 0.435;
+const QUIET_ZONE_PIXELS = 28;
+const MODULE_PIXELS: Record<Symbology, number> = { QRCode: 7, Code128: 2, EAN13: 3 };
 
 // By default the writer downloads its WebAssembly binary from a CDN.
 const wasmBinary = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
@@ -62,7 +63,7 @@ function drawSymbol(symbol: WriteResult['symbol'], symbology: Symbology): Buffer
   const width = symbol.width * moduleSize;
   const height = symbol.height * moduleSize;
   const left = Math.floor((FRAME_WIDTH - width) / 2);
-  const top = Math.floor(FRAME_HEIGHT * 0.43 - height / 2);
+  const top = Math.floor(VIEWFINDER_CENTER_Y - height / 2);
 
   const frame = createBlankFrame();
   fillRectangle(frame, LUMA.white, {

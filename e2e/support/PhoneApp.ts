@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 import type { Credentials } from '../../src/domain/types';
 import type { FakeCamera, Symbology } from './FakeCamera';
 
+const STABLE_FRAME_COUNT = 5;
+
 /** The app's web build in one browser context. `t` translates to the device's language. */
 export class PhoneApp {
   constructor(
@@ -14,6 +16,10 @@ export class PhoneApp {
 
   getButton(name: string): Locator {
     return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getBusyButton(): Locator {
+    return this.page.getByRole('button').and(this.page.locator('[aria-busy=true]'));
   }
 
   /** Screens below the current one stay mounted, so hidden matches are excluded. */
@@ -31,8 +37,9 @@ export class PhoneApp {
     await this.getButton(this.t('signIn.submit')).tap();
   }
 
+  /** Returns when Scanner is open and the session's first request has its response. */
   async signIn(credentials: Credentials): Promise<void> {
-    await this.submitCredentials(credentials);
+    await Promise.all([this.page.waitForResponse('**/me'), this.submitCredentials(credentials)]);
     await expect(this.getButton(this.t('common.enterCodeManually'))).toBeVisible();
   }
 
@@ -42,8 +49,10 @@ export class PhoneApp {
 
   /** Keeps `code` in the camera's view until Scan result opens. */
   async scanCode(code: string, symbology?: Symbology): Promise<void> {
+    const resultTitle = this.getText(this.t('result.title'));
+    await expect(resultTitle).toBeHidden();
     await this.camera.showCode(code, symbology);
-    await expect(this.getText(this.t('result.title'))).toBeVisible();
+    await expect(resultTitle).toBeVisible();
     await this.camera.hideCode();
   }
 
@@ -56,5 +65,48 @@ export class PhoneApp {
   async redeemService(serviceName: string): Promise<void> {
     await this.getServiceCard(serviceName).tap();
     await this.getButton(this.t('confirm.submit')).tap();
+  }
+
+  /** Waits for the first frame, and for the browser's decoder, which a phone has built in. */
+  async waitForCamera(): Promise<void> {
+    await this.page.waitForFunction(
+      () =>
+        document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA &&
+        performance.getEntriesByType('resource').some(({ name }) => name.endsWith('.wasm')),
+    );
+  }
+
+  async scrollToEnd(): Promise<void> {
+    // A virtualised list grows as it measures its rows, so one scroll can stop short of the end.
+    await expect
+      .poll(async () => {
+        await this.waitUntilStable();
+        return this.page.locator('div').evaluateAll((elements) =>
+          elements
+            .filter((element) => getComputedStyle(element).overflowY === 'auto')
+            .some((element) => {
+              const previousOffset = element.scrollTop;
+              element.scrollTop = element.scrollHeight;
+              return element.scrollTop !== previousOffset;
+            }),
+        );
+      })
+      .toBe(false);
+  }
+
+  /** Waits until every finite animation has ended. Reanimated's change the DOM on each frame. */
+  async waitUntilStable(): Promise<void> {
+    await this.page.evaluate(async (requiredFrameCount) => {
+      const isFinite = (animation: Animation) =>
+        animation.playState === 'running' && animation.effect?.getTiming().iterations !== Infinity;
+
+      for (let frameCount = 0; frameCount < requiredFrameCount;) {
+        const previousHtml = document.body.innerHTML;
+        await new Promise(requestAnimationFrame);
+        const hasChanged =
+          document.body.innerHTML !== previousHtml || document.getAnimations().some(isFinite);
+        frameCount = hasChanged ? 0 : frameCount + 1;
+      }
+    }, STABLE_FRAME_COUNT);
   }
 }

@@ -5,6 +5,21 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each browser context would preload both address bar pages, in about 1 s of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the entries that the suite depends on.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getLaunchOptions(cameraFilePath: string): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
@@ -12,6 +27,7 @@ export function getLaunchOptions(cameraFilePath: string): LaunchOptions {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-domain-reliability',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       // Without a GPU, software compositing takes less CPU time than an emulated GPU.
