@@ -1,4 +1,13 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
 const { expo: rootConfig } = require('../app.json');
+
+// Expo looks for .env only in its project root, which is dev/.
+const envFilePath = path.resolve(__dirname, '../.env');
+if (existsSync(envFilePath)) {
+  process.loadEnvFile(envFilePath);
+}
 
 const { name, slug, version, orientation, userInterfaceStyle, platforms } = rootConfig;
 

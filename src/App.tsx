@@ -14,6 +14,7 @@ import { ToastHost } from './feedback/ToastHost';
 import { createI18n } from './i18n/createI18n';
 import { createStore } from './redux/createStore';
 import { useAppDispatch, useAppSelector } from './redux/hooks';
+import { lookupCleared } from './redux/lookupSlice';
 import { loadPreferences } from './redux/preferencesSlice';
 import { loadSession } from './redux/sessionSlice';
 import { RootNavigator } from './routes/RootNavigator';
@@ -36,6 +37,7 @@ export function App({ services }: Props) {
 }
 
 function AppContent() {
+  const dispatch = useAppDispatch();
   const isReady = useStartup();
   const { locale, themeMode } = useAppSelector((state) => state.preferences);
   const i18n = useMemo(() => createI18n(locale), [locale]);
@@ -49,7 +51,11 @@ function AppContent() {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider mode={themeMode}>
             <SystemColors />
-            <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+            {/* A screen that throws on its first render runs no cleanup of its own. */}
+            <ErrorBoundary
+              FallbackComponent={RenderErrorFallback}
+              onError={() => dispatch(lookupCleared())}
+            >
               <RootNavigator />
             </ErrorBoundary>
             <ToastHost />

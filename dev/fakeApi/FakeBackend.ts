@@ -163,9 +163,7 @@ export class FakeBackend {
     const siteName = this.operator.site.name;
     entitlement.lastRedemption = { id, createdAt, siteName, operatorId: this.operator.id };
     entitlement.usedCount += 1;
-    if (entitlement.kind === 'subscription') {
-      entitlement.periodUsed += 1;
-    }
+    entitlement.periodUsed += 1;
     if (entitlement.remainingUses !== null) {
       entitlement.remainingUses -= 1;
     }

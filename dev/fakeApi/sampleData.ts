@@ -12,6 +12,7 @@ export type CodeRecord = {
 };
 
 const DAY_MS = 86_400_000;
+const VALIDITY_DAYS = 80;
 
 export function getTimestamp(daysFromNow = 0): string {
   return new Date(Date.now() + daysFromNow * DAY_MS).toISOString();
@@ -67,7 +68,11 @@ function createEntitlement(
   { useLimit, ...service }: Service,
   fields: Pick<Entitlement, 'id' | 'customerId'> & Partial<Entitlement>,
 ): Entitlement {
-  const { usedCount = 0, validFrom = getTimestamp(-10), validUntil = getTimestamp(80) } = fields;
+  const {
+    usedCount = 0,
+    validFrom = getTimestamp(-10),
+    validUntil = getTimestamp(VALIDITY_DAYS),
+  } = fields;
   const isSubscription = service.kind === 'subscription';
   return {
     ...service,
@@ -79,7 +84,7 @@ function createEntitlement(
     periodInterval: isSubscription ? 'month' : null,
     periodStart: validFrom,
     periodEnd: isSubscription ? getTimestamp(20) : validUntil,
-    periodUsed: isSubscription ? usedCount : 0,
+    periodUsed: usedCount,
     status: 'active',
     remainingUses: useLimit === null ? null : useLimit - usedCount,
     rejectionCode: null,
@@ -91,22 +96,22 @@ function createEntitlement(
 /** Listed in the order of a lookup response. */
 export function createEntitlements(): Entitlement[] {
   return [
-    createEntitlement(COFFEE, { id: 'coffee', customerId: '482', usedCount: 8 }),
-    createEntitlement(WASH_CLUB, { id: 'wash-club', customerId: '482' }),
     createEntitlement(PREMIUM_WASH, { id: 'premium-wash', customerId: '482', usedCount: 1 }),
     createEntitlement(VACUUM, { id: 'vacuum', customerId: '482', validUntil: getTimestamp(170) }),
-    createEntitlement(LAUNDRY, {
-      id: 'laundry',
-      customerId: '482',
-      status: 'suspended',
-      rejectionCode: 'SUSPENDED',
-    }),
+    createEntitlement(WASH_CLUB, { id: 'wash-club', customerId: '482' }),
+    createEntitlement(COFFEE, { id: 'coffee', customerId: '482', usedCount: 8 }),
     createEntitlement(WAX, {
       id: 'wax',
       customerId: '482',
       usedCount: 2,
       status: 'exhausted',
       rejectionCode: 'ALREADY_USED',
+    }),
+    createEntitlement(LAUNDRY, {
+      id: 'laundry',
+      customerId: '482',
+      status: 'suspended',
+      rejectionCode: 'SUSPENDED',
     }),
     createEntitlement(EXPRESS_WASH, { id: 'express-wash', customerId: '107' }),
     createEntitlement(PREMIUM_WASH, { id: 'last-wash', customerId: '254', usedCount: 2 }),
@@ -121,34 +126,19 @@ export function createEntitlements(): Entitlement[] {
 
 /** Another organisation's code is absent, because the API treats it as unknown. */
 export function createCodes(): Map<string, CodeRecord> {
-  const expiresAt = getTimestamp(-1);
+  const account = { kind: 'account', status: 'active' } as const;
+  const ticket = { ...account, kind: 'ticket', expiresAt: getTimestamp(VALIDITY_DAYS) } as const;
+  const expired = { status: 'expired', expiresAt: getTimestamp(-1) } as const;
+  const used = { status: 'used', usedAt: getTimestamp(-1), usedSite: 'Kaunas North' } as const;
+
   return new Map<string, CodeRecord>([
-    [SAMPLE_CODES.account, { customerId: '482', kind: 'account', status: 'active' }],
-    [SAMPLE_CODES.lastUse, { customerId: '254', kind: 'account', status: 'active' }],
-    [SAMPLE_CODES.notYetValid, { customerId: '936', kind: 'account', status: 'active' }],
-    [SAMPLE_CODES.revoked, { customerId: '482', kind: 'account', status: 'revoked' }],
-    [
-      SAMPLE_CODES.ticket,
-      { customerId: '107', kind: 'ticket', status: 'active', entitlementId: 'express-wash' },
-    ],
-    [
-      SAMPLE_CODES.expiredTicket,
-      { customerId: '611', kind: 'ticket', status: 'expired', expiresAt },
-    ],
-    [
-      SAMPLE_CODES.expiredAccount,
-      { customerId: '611', kind: 'account', status: 'expired', expiresAt },
-    ],
-    [
-      SAMPLE_CODES.usedTicket,
-      {
-        customerId: '482',
-        kind: 'ticket',
-        status: 'used',
-        entitlementId: 'wax',
-        usedAt: getTimestamp(-1),
-        usedSite: 'Kaunas North',
-      },
-    ],
+    [SAMPLE_CODES.account, { ...account, customerId: '482' }],
+    [SAMPLE_CODES.lastUse, { ...account, customerId: '254' }],
+    [SAMPLE_CODES.notYetValid, { ...account, customerId: '936' }],
+    [SAMPLE_CODES.revoked, { ...account, customerId: '482', status: 'revoked' }],
+    [SAMPLE_CODES.expiredAccount, { ...account, ...expired, customerId: '611' }],
+    [SAMPLE_CODES.ticket, { ...ticket, customerId: '107', entitlementId: 'express-wash' }],
+    [SAMPLE_CODES.usedTicket, { ...ticket, ...used, customerId: '482', entitlementId: 'wax' }],
+    [SAMPLE_CODES.expiredTicket, { ...ticket, ...expired, customerId: '611' }],
   ]);
 }

@@ -44,7 +44,7 @@ test('clears the stored session without waiting for the server', async () => {
 });
 
 test('keeps a usable session when the storage write fails', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const setItem = () => Promise.reject(new Error('Could not encrypt the value'));
   const { session } = new FakeApi().createServices({ ...createMemoryStorage(), setItem });
 
