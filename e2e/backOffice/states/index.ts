@@ -4,10 +4,12 @@ import { getWorkerPorts } from '../../support/settings';
 import { test as base } from '../fixtures';
 import { openPage, signIn } from '../steps';
 import { CUSTOMER_STATES } from './customerStates';
+import { EMPTY_IMPORT_STATES, IMPORT_STATES } from './importStates';
 import { EMPTY_STATES, ORGANISATION_STATES } from './organisationStates';
 import type { PageState, PageStates } from './PageState';
 import { REDEMPTION_STATES } from './redemptionStates';
 import { STANDALONE_STATES } from './standaloneStates';
+import { EMPTY_TICKET_STATES, TICKET_STATES } from './ticketStates';
 
 type TitledState = PageState & { title: string; dataSet: 'seeded' | 'empty' };
 type WorkerFixtures = { seededServer: ServerProcess; emptyAdministrator: Administrator };
@@ -23,9 +25,13 @@ function listStates(dataSet: TitledState['dataSet'], states: PageStates): Titled
 export const PAGE_STATES = [
   ...listStates('seeded', REDEMPTION_STATES),
   ...listStates('seeded', CUSTOMER_STATES),
+  ...listStates('seeded', TICKET_STATES),
   ...listStates('seeded', ORGANISATION_STATES),
+  ...listStates('seeded', IMPORT_STATES),
   ...listStates('seeded', STANDALONE_STATES),
   ...listStates('empty', EMPTY_STATES),
+  ...listStates('empty', EMPTY_TICKET_STATES),
+  ...listStates('empty', EMPTY_IMPORT_STATES),
 ];
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({

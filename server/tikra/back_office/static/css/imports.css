@@ -52,6 +52,11 @@
   margin: 0 auto 10px;
 }
 
+.drop-zone-title {
+  font-size: 1rem;
+  font-weight: 700;
+}
+
 .drop-zone:has(#file-name:empty) .drop-zone-selection,
 .drop-zone:has(#file-name:not(:empty)) .drop-zone-prompt,
 .import-upload .field-error:has(span:empty) {

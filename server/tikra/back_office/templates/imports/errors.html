@@ -6,7 +6,7 @@
 {% call import_ui.summary(
   "error-bold",
   "error",
-  translator.ngettext("%(num)s error to fix", "%(num)s errors to fix", error_count),
+  ngettext("%(num)s error to fix", "%(num)s errors to fix", error_count),
   _("Nothing was imported. Correct the file and upload it again."),
 ) %}
   {{ ui.button_link("/back-office/imports", _("Upload corrected file"), primary=true) }}
@@ -30,7 +30,7 @@
     <li>
       <a href="?{{ {'kind': group.kind, 'column': group.column or ''} | urlencode }}#errors" {% if group == selected_group %}aria-current="true"{% endif %}>
         <span class="label">{{ messages.get_column_title(group.column) }}</span>
-        {{ ui.badge(translator.ngettext("%(num)s row", "%(num)s rows", group.error_count), "error") }}
+        {{ ui.badge(ngettext("%(num)s row", "%(num)s rows", group.error_count), "error") }}
         <strong>{{ messages.describe_cause(group.kind) }}</strong>
         <span class="field-description">{{ messages.get_advice(group.kind) }}</span>
       </a>

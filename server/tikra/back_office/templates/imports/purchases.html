@@ -8,7 +8,7 @@
 {% call import_ui.summary(
   "success-bold",
   "success",
-  translator.ngettext("%(num)s purchase imported", "%(num)s purchases imported", purchase_count),
+  ngettext("%(num)s purchase imported", "%(num)s purchases imported", purchase_count),
   _("Customers’ balances are up to date in the app."),
 ) %}
   {{ ui.button_link("/back-office/customers", _("See customers"), primary=true) }}
@@ -18,7 +18,7 @@
 {% call import_ui.summary("upload-bold", "accent", _("Ready to import"), _("No errors found. Check the preview, then confirm. An import cannot be undone.")) %}
   {{ forms.post_button(
     import_path ~ "/confirm",
-    translator.ngettext("Import %(num)s purchase", "Import %(num)s purchases", purchase_count),
+    ngettext("Import %(num)s purchase", "Import %(num)s purchases", purchase_count),
     class="button button-primary",
   ) }}
   {{ forms.post_button(import_path ~ "/discard", _("Discard file"), class="button") }}
@@ -34,7 +34,7 @@
 
 {% block rows %}
 {% if purchase_import.expired_purchase_count %}
-{{ ui.notice(translator.ngettext(
+{{ ui.notice(ngettext(
   "%(num)s new purchase has already expired and cannot be redeemed.",
   "%(num)s new purchases have already expired and cannot be redeemed.",
   purchase_import.expired_purchase_count,

@@ -8,7 +8,7 @@
       name="file"
       type="file"
       accept="{{ accepted_suffixes | join(',') }}"
-      aria-labelledby="file-label"
+      aria-labelledby="file-label file-name"
       aria-describedby="file-limits file-error"
       aria-invalid="{{ 'true' if form.file.errors else 'false' }}"
       data-max-bytes="{{ max_file_bytes }}"
@@ -16,12 +16,12 @@
     >
     <div class="drop-zone-prompt">
       {{ ui.icon_tile("upload") }}
-      <p class="empty-state-title" id="file-label">{{ _("Choose a file or drop it here") }}</p>
+      <p class="drop-zone-title" id="file-label">{{ _("Choose a file or drop it here") }}</p>
       <p class="field-description" id="file-limits">{{ _("CSV or XLSX, up to %(max_megabytes)s MB and %(max_row_count)s rows", **messages.limits) }}</p>
     </div>
     <div class="drop-zone-selection">
       {{ ui.icon_tile("document", "success") }}
-      <p class="empty-state-title" id="file-name"></p>
+      <p class="drop-zone-title" id="file-name"></p>
       <p class="field-description">{{ _("Choose another file") }}</p>
     </div>
   </div>
