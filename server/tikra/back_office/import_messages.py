@@ -41,6 +41,9 @@ _FILE_ERROR_MESSAGES = {
     FileErrorKind.UNREADABLE_WORKBOOK: _(
         "This workbook is damaged or is not an XLSX file. Open it and save it as XLSX again."
     ),
+    FileErrorKind.UNCALCULATED_FORMULAS: _(
+        "The formulas in this workbook have no results yet. Open it in a spreadsheet and save it."
+    ),
     FileErrorKind.UNKNOWN_ENCODING: _(
         "The text in this file cannot be read. Save it as “CSV UTF-8” or XLSX."
     ),

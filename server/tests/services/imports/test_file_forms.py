@@ -69,6 +69,7 @@ LAYOUTS = {
     "snake_case_header": [[title.lower().replace(" ", "_") for title in HEADER], *ROWS],
     "reversed_columns": [row[::-1] for row in TABLE],
     "extra_columns": [["Name", *row, "Price"] for row in TABLE],
+    "formula_in_extra_column": [[*HEADER, "Total"], [*ROWS[0], "=F2*5"], ROWS[1]],
     "title_above_header": [["Purchases; January, 2027"], ["Service", "All"], [], *TABLE],
     "empty_rows": [HEADER, [], ROWS[0], [""] * 8, [" "], ROWS[1], []],
     "repeated_header": [HEADER, ROWS[0], HEADER, ROWS[1]],

@@ -46,6 +46,7 @@ REFUSED_FILES = {
     "purchases.ods": (b"PK\x03\x04", "unsupported_type"),
     "truncated.xlsx": (build_xlsx(TABLE)[:2000], "unreadable_workbook"),
     "bad_xml.xlsx": (build_edited_xlsx(b"</sheetData>", b"<"), "unreadable_workbook"),
+    "formula.xlsx": (build_xlsx([HEADER, build_row(uses="=2*5")]), "uncalculated_formulas"),
     "binary.csv": (b"\x81\x83\x88" * 99, "unknown_encoding"),
     "empty.csv": (b"", "no_rows"),
     "header_only.csv": (build_csv([HEADER]), "no_rows"),
@@ -104,6 +105,18 @@ def test_workbook_that_expands_hugely_is_refused(padding_bytes):
     content = build_edited_xlsx(b"</sheetData>", b" " * padding_bytes + b"</sheetData>")
 
     assert get_file_error("a.xlsx", content).kind == "expands_too_much"
+
+
+@pytest.mark.parametrize(
+    ("cell_xml", "expected_text"),
+    [(b'<c r="F2"><f>2*5</f><v>10</v></c>', "10"), (b'<c r="F2" t="str"><f>""</f><v></v></c>', "")],
+)
+def test_formula_gives_its_saved_result(cell_xml, expected_text):
+    content = build_edited_xlsx(b"</row></sheetData>", cell_xml + b"</row></sheetData>")
+
+    [row] = read_source_file("a.xlsx", content).rows
+
+    assert row.get_cell("uses") == expected_text
 
 
 def test_wrong_stored_dimensions_hide_no_row():

@@ -16,6 +16,7 @@ class FileErrorKind(StrEnum):
     UNSUPPORTED_TYPE = auto()
     LEGACY_OR_ENCRYPTED_WORKBOOK = auto()
     UNREADABLE_WORKBOOK = auto()
+    UNCALCULATED_FORMULAS = auto()
     UNKNOWN_ENCODING = auto()
     MISSING_COLUMNS = auto()
     DUPLICATE_COLUMN = auto()

@@ -11,7 +11,7 @@ from tikra.services.imports.errors import FileErrorKind, ImportFileError
 from tikra.services.imports.header import Header, find_header
 from tikra.services.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, check_row_count
 from tikra.services.imports.source_rows import Table, TableRow
-from tikra.services.imports.xlsx_archive import count_workbook_rows
+from tikra.services.imports.xlsx_archive import inspect_workbook
 
 _MAX_SHEET_ROW_COUNT = 1_048_576
 # Excel keeps 15 significant digits, so the last digits of a longer number are lost.
@@ -23,8 +23,8 @@ def find_xlsx_header(content: bytes) -> Header:
     """Search the visible worksheets."""
     with _convert_workbook_errors():
         # Parsing takes seconds, so refuse too many rows as soon as their number is certain.
-        row_count = count_workbook_rows(content)
-        check_row_count(row_count - HEADER_SEARCH_ROW_COUNT)
+        summary = inspect_workbook(content)
+        check_row_count(summary.row_count - HEADER_SEARCH_ROW_COUNT)
         workbook = load_workbook(
             io.BytesIO(content), read_only=True, data_only=True, keep_links=False
         )
@@ -33,7 +33,9 @@ def find_xlsx_header(content: bytes) -> Header:
         for sheet in workbook.worksheets
         if sheet.sheet_state == "visible"
     )
-    check_row_count(row_count - header.row.row_number)
+    check_row_count(summary.row_count - header.row.row_number)
+    if not summary.uncalculated_column_indexes.isdisjoint(header.column_indexes.values()):
+        raise ImportFileError(FileErrorKind.UNCALCULATED_FORMULAS)
     return header
 
 

@@ -189,11 +189,13 @@
 }
 
 .import-value {
-  padding: 2px 6px;
+  display: inline-block;
+  max-width: 100%;
+  margin-block: 2px;
+  padding: 1px 6px;
   border-radius: 6px;
   background: var(--input-background);
   color: var(--text);
-  box-decoration-break: clone;
 }
 
 @media (prefers-reduced-motion: reduce) {
