@@ -610,9 +610,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_redemption_operator_id_created_at"),
+        "ix_redemption_operator",
         "redemption",
-        ["operator_id", "created_at"],
+        ["operator_id", "created_at", "site_id", "service_name_en"],
         unique=False,
     )
     op.create_index(
@@ -622,21 +622,28 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_redemption_organisation_id_service_name_en_created_at"),
+        "ix_redemption_rejected",
         "redemption",
-        ["organisation_id", "service_name_en", "created_at"],
+        ["organisation_id", "created_at", "site_id", "operator_id", "service_name_en"],
+        unique=False,
+        postgresql_where=sa.text("error_code IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_redemption_reversed",
+        "redemption",
+        ["organisation_id", "created_at", "site_id", "operator_id", "service_name_en"],
+        unique=False,
+        postgresql_where=sa.text("reversed_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_redemption_service",
+        "redemption",
+        ["organisation_id", "service_name_en", "created_at", "site_id", "operator_id"],
         unique=False,
     )
     op.create_index(
-        "ix_redemption_rejected_or_reversed",
+        "ix_redemption_site",
         "redemption",
-        ["organisation_id", "created_at"],
-        unique=False,
-        postgresql_where=sa.text("error_code IS NOT NULL OR reversed_at IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_redemption_site_id_created_at"),
-        "redemption",
-        ["site_id", "created_at"],
+        ["site_id", "created_at", "operator_id", "service_name_en"],
         unique=False,
     )

@@ -36,6 +36,8 @@ def _create_environment(locale: Locale) -> Environment:
         generate_nonce=secrets.token_urlsafe,
         get_static_url=get_static_url,
         labels=labels,
+        # Unlike Jinja's own, this one groups the digits of %(num)s.
+        ngettext=Translator(locale).ngettext,
     )
     return environment
 

@@ -6,6 +6,14 @@ from sqlmodel import CheckConstraint, Field, Index, text
 
 from tikra.models.base import OrganisationRow
 
+_STATUS_INDEX_COLUMNS = (
+    "organisation_id",
+    "created_at",
+    "site_id",
+    "operator_id",
+    "service_name_en",
+)
+
 
 class RedemptionResult(StrEnum):
     OK = auto()
@@ -38,16 +46,28 @@ class Redemption(OrganisationRow, table=True):
             "(reversed_at IS NULL) = (reversal_reason IS NULL)", name="reversal_has_reason"
         ),
         Index(None, "organisation_id", "created_at", "id"),
-        Index(None, "organisation_id", "service_name_en", "created_at"),
         Index(None, "entitlement_id", "created_at"),
         Index(None, "customer_id", "created_at"),
-        Index(None, "operator_id", "created_at"),
-        Index(None, "site_id", "created_at"),
+        # The columns after created_at let a second filter be checked without reading the table.
+        Index("ix_redemption_operator", "operator_id", "created_at", "site_id", "service_name_en"),
+        Index("ix_redemption_site", "site_id", "created_at", "operator_id", "service_name_en"),
         Index(
-            "ix_redemption_rejected_or_reversed",
+            "ix_redemption_service",
             "organisation_id",
+            "service_name_en",
             "created_at",
-            postgresql_where=text("error_code IS NOT NULL OR reversed_at IS NOT NULL"),
+            "site_id",
+            "operator_id",
+        ),
+        Index(
+            "ix_redemption_rejected",
+            *_STATUS_INDEX_COLUMNS,
+            postgresql_where=text("error_code IS NOT NULL"),
+        ),
+        Index(
+            "ix_redemption_reversed",
+            *_STATUS_INDEX_COLUMNS,
+            postgresql_where=text("reversed_at IS NOT NULL"),
         ),
     )
 

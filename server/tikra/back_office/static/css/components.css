@@ -211,12 +211,14 @@ a.statistic:hover {
   text-align: right;
 }
 
-@media (width < 720px) {
+@media (width < 900px), (1024px <= width < 1130px) {
   .statistics {
     grid-auto-flow: row;
     grid-template-columns: 1fr 1fr;
   }
+}
 
+@media (width < 720px) {
   .statistic {
     position: relative;
     align-items: stretch;
