@@ -2,7 +2,7 @@ import { Organisation, type Administrator } from '../../support/Organisation';
 import { startSeededServer, type ServerProcess } from '../../support/serverProcesses';
 import { getWorkerPorts } from '../../support/settings';
 import { test as base } from '../fixtures';
-import { openPage, signIn } from '../steps';
+import { signIn } from '../steps';
 import { CUSTOMER_STATES } from './customerStates';
 import { EMPTY_IMPORT_STATES, IMPORT_STATES } from './importStates';
 import { EMPTY_STATES, ORGANISATION_STATES } from './organisationStates';
@@ -53,11 +53,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     provide(async ({ dataSet, path, enter }) => {
       await page.emulateMedia({ reducedMotion: 'reduce' });
       if (dataSet === 'seeded') {
-        await signIn(page, SEEDED_ADMINISTRATOR, { language, serverUrl: seededServer.url });
+        await signIn(page, SEEDED_ADMINISTRATOR, { language, path, serverUrl: seededServer.url });
       } else {
-        await signIn(page, emptyAdministrator, { language });
+        await signIn(page, emptyAdministrator, { language, path });
       }
-      await openPage(page, path);
       await enter?.(page, language);
     }),
 });

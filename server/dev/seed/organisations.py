@@ -8,6 +8,7 @@ from dev.seed import customers
 from dev.seed.activity import seed_activity
 from dev.seed.catalogue import PRESETS
 from dev.seed.seeder import Seeder
+from dev.seed.tickets import seed_ticket_batches
 from tikra.database import open_database
 from tikra.models import Organisation
 from tikra.services.administrators import AdministratorInput, create_administrator
@@ -56,6 +57,7 @@ async def _seed_main_organisation(session: AsyncSession, now: datetime) -> None:
     await customers.seed_last_use(seeder, vilnius_operator)
     await customers.seed_future_purchase(seeder)
     await customers.seed_expired_codes(seeder)
+    await seed_ticket_batches(seeder, klaipeda_operator)
     await seed_activity(seeder, [vilnius_operator, kaunas_operator, klaipeda_operator])
 
 

@@ -1,3 +1,13 @@
+/* There are three to five statistics, and the last row stretches to the full width. */
+.statistics.batch-statistics {
+  display: flex;
+  flex-wrap: wrap;
+}
+
+.batch-statistics > * {
+  flex: 1 1 min(170px, 40%);
+}
+
 .batch-columns {
   --columns: 340px minmax(0, 1fr);
 
@@ -38,16 +48,6 @@
 }
 
 @media (width < 720px) {
-  .batch-statistics > :last-child:nth-child(odd) {
-    grid-column: span 2;
-  }
-
-  .table .batch-service {
-    flex-basis: 100%;
-    color: var(--text);
-    font-size: 0.875rem;
-  }
-
   .batch-usage {
     display: flex;
     flex-basis: 100%;

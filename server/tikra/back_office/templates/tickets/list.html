@@ -11,14 +11,14 @@
     {% for usage in usages.items %}
     {% set batch = usage.batch %}
     {% set used_count = usage.status_counts["used"] %}
-    <tr>
+    <tr class="linked-row">
       <td class="cell-title">
-        <a class="link nowrap" href="/back-office/tickets/{{ batch.id }}">{{ _("Batch %(number)s", number=batch.number) }}</a>
+        <a class="nowrap" href="/back-office/tickets/{{ batch.id }}">{{ _("Batch %(number)s", number=batch.number) }}</a>
         {% if batch.note %}
         <span class="cell-note">{{ batch.note }}</span>
         {% endif %}
       </td>
-      <td class="batch-service">{{ translator.get_service_name(batch) }}</td>
+      <td class="cell-line">{{ translator.get_service_name(batch) }}</td>
       <td class="batch-usage" data-label="{{ _('Used tickets') }}">
         <progress class="progress" value="{{ used_count }}" max="{{ batch.ticket_count }}" aria-hidden="true"></progress>
         {{ _("%(count)s of %(total)s", count=translator.format_number(used_count), total=translator.format_number(batch.ticket_count)) }}

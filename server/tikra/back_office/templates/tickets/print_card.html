@@ -3,7 +3,7 @@
   <div>
     <h2 id="print-heading">{{ _("Print tickets") }}</h2>
     <p class="secondary">
-      {{ ngettext("%(num)s valid ticket", "%(num)s valid tickets", usage.valid_count, num=translator.format_number(usage.valid_count)) }} ·
+      {{ ngettext("%(num)s valid ticket", "%(num)s valid tickets", usage.valid_count) }} ·
       {{ ngettext("%(num)s page", "%(num)s pages", pdf_page_count) }}
     </p>
   </div>
