@@ -88,13 +88,16 @@ async def test_issuing_records_one_audit_event(factory):
     assert await list_actions(factory, batch) == [AuditAction.TICKET_BATCH_ISSUED]
 
 
-async def test_largest_batch_needs_few_statements(factory, statements):
+async def test_statement_count_is_independent_of_ticket_count(factory, statements):
     preset = await factory.create_preset()
+    statements.clear()
+    await issue_batch(factory, preset, ticket_count=1)
+    expected_count = len(statements)
     statements.clear()
 
     await issue_batch(factory, preset, ticket_count=1000)
 
-    assert len(statements) <= 11
+    assert len(statements) == expected_count
 
 
 async def test_concurrent_batches_get_consecutive_numbers(factory):
