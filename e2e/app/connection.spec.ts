@@ -11,9 +11,11 @@ test.describe('offline', () => {
     { tag: '@acceptance' },
     async ({ app, accounts, camera, organisation, operator }) => {
       const { code } = await accounts.createAccount(PREMIUM_WASH);
+      await app.waitForCamera();
       await app.page.context().setOffline(true);
 
       await camera.showCode(code);
+      await app.waitForCameraFrames(5);
 
       await expect(app.getText('You’re offline')).toBeVisible();
       await expect(app.getText('Codes can’t be checked until you reconnect.')).toBeVisible();
@@ -27,12 +29,11 @@ test.describe('offline', () => {
     camera,
   }) => {
     const { code } = await accounts.createAccount(PREMIUM_WASH);
-    // The first scan downloads the browser's decoder, which a phone has built in.
-    await app.scanCode('UNKNOWN-CODE');
-    await app.getButton('Scan next').tap();
+    await app.waitForCamera();
     await app.page.context().setOffline(true);
     await app.getText('You’re offline').waitFor();
     await camera.showCode(code);
+    await app.waitForCameraFrames(5);
 
     await app.page.context().setOffline(false);
 

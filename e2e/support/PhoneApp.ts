@@ -76,6 +76,14 @@ export class PhoneApp {
     );
   }
 
+  async waitForCameraFrames(frameCount: number): Promise<void> {
+    await this.page.locator('video').evaluate(async (video: HTMLVideoElement, count) => {
+      for (let index = 0; index < count; index += 1) {
+        await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+      }
+    }, frameCount);
+  }
+
   async scrollToEnd(): Promise<void> {
     // A virtualised list grows as it measures its rows, so one scroll can stop short of the end.
     await expect
@@ -94,17 +102,18 @@ export class PhoneApp {
       .toBe(false);
   }
 
-  /** Waits until every finite animation has ended. Reanimated's change the DOM on each frame. */
+  /** Waits for finite animations to end. A JavaScript one changes the DOM on each frame. */
   async waitUntilStable(): Promise<void> {
     await this.page.evaluate(async (requiredFrameCount) => {
-      const isFinite = (animation: Animation) =>
+      const isRunningAndFinite = (animation: Animation) =>
         animation.playState === 'running' && animation.effect?.getTiming().iterations !== Infinity;
 
       for (let frameCount = 0; frameCount < requiredFrameCount;) {
         const previousHtml = document.body.innerHTML;
         await new Promise(requestAnimationFrame);
         const hasChanged =
-          document.body.innerHTML !== previousHtml || document.getAnimations().some(isFinite);
+          document.body.innerHTML !== previousHtml ||
+          document.getAnimations().some(isRunningAndFinite);
         frameCount = hasChanged ? 0 : frameCount + 1;
       }
     }, STABLE_FRAME_COUNT);
