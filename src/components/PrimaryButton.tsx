@@ -11,6 +11,8 @@ type Props = {
   icon: IconComponent;
   background?: 'primaryButton' | 'success' | 'error';
   isBusy?: boolean;
+  /** Ignores presses without a change of appearance. */
+  isGuarded?: boolean;
   onPress: () => void;
 };
 
@@ -19,6 +21,7 @@ export function PrimaryButton({
   icon: Icon,
   background = 'primaryButton',
   isBusy = false,
+  isGuarded = false,
   onPress,
 }: Props) {
   const { colors } = useTheme();
@@ -26,7 +29,7 @@ export function PrimaryButton({
   return (
     <ScalePressable
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isGuarded}
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >

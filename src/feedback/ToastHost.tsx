@@ -7,7 +7,7 @@ import { Card } from '../components/Card';
 import { Danger, TickCircle } from '../components/icons';
 import { IconTile } from '../components/IconTile';
 import { useContentInsets } from '../theme/layout';
-import { contentColumn, durations, shadows, spacing } from '../theme/metrics';
+import { contentColumn, durations, shadows, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ToastTone } from './toast';
 import { useAnnouncement } from './useAnnouncement';
@@ -26,7 +26,8 @@ export function ToastHost() {
     <Toast
       config={TOAST_LAYOUTS}
       position="bottom"
-      bottomOffset={insets.bottomWithTabBar - spacing.sm}
+      // Above the bottom button, where Confirm was, so that the toast receives any extra taps.
+      bottomOffset={insets.bottom + sizes.button + spacing.gap}
       animationConfig={{ type: 'timing', duration }}
     />
   );

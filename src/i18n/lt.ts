@@ -22,7 +22,7 @@ export const lt: LithuanianResource<typeof en> = {
   languages: { en: 'English', lt: 'Lietuvių' },
   tabs: { Scanner: 'Skaitytuvas', Redemptions: 'Panaudojimai', Settings: 'Nustatymai' },
   errors: {
-    NETWORK: 'Nėra ryšio. Patikrinkite „Wi-Fi“ arba mobiliuosius duomenis.',
+    NETWORK: 'Nėra ryšio. Patikrinkite, ar veikia internetas.',
     SERVICE_UNAVAILABLE: 'Serveris neatsako. Netrukus bandykite dar kartą.',
     WRONG_CREDENTIALS: 'Neteisingi prisijungimo duomenys',
     ACCOUNT_DISABLED: 'Paskyra išjungta – kreipkitės į administratorių',

@@ -22,6 +22,7 @@ import { EntitlementCard } from './EntitlementCard';
 import { getNextStep } from './nextStep';
 import { NothingToRedeemCard } from './NothingToRedeemCard';
 import { OutcomeBanner } from './OutcomeBanner';
+import { useAreCardsGuarded } from './tapGuards';
 
 type Props = { customerLabel: string; response: LookupResponse };
 
@@ -32,6 +33,8 @@ export function ValidResult({ customerLabel, response }: Props) {
   const [selectedKind, setSelectedKind] = useState(getInitialKind(entitlements));
   // Fixed at the lookup: redeeming the last use is a success, and must not raise this warning.
   const [hadNothingToRedeem] = useState(!entitlements.some(isRedeemable));
+  const areCardsGuarded = useAreCardsGuarded(entitlements);
+  const hasEntitlements = entitlements.length > 0;
   const visibleEntitlements = entitlements.filter(({ kind }) => kind === selectedKind);
 
   function selectEntitlement(entitlementId: string) {
@@ -50,17 +53,19 @@ export function ValidResult({ customerLabel, response }: Props) {
       {hadNothingToRedeem && (
         <NothingToRedeemCard nextStep={t(`result.nextStep.${getNextStep(response)}`)} />
       )}
-      <SegmentedControl
-        role="tablist"
-        label={t('result.kindLabel')}
-        segments={ENTITLEMENT_KINDS.map((kind) => ({
-          value: kind,
-          label: t(`result.kind.${kind}`),
-          count: countRedeemable(entitlements, kind),
-        }))}
-        value={selectedKind}
-        onChange={setSelectedKind}
-      />
+      {hasEntitlements && (
+        <SegmentedControl
+          role="tablist"
+          label={t('result.kindLabel')}
+          segments={ENTITLEMENT_KINDS.map((kind) => ({
+            value: kind,
+            label: t(`result.kind.${kind}`),
+            count: countRedeemable(entitlements, kind),
+          }))}
+          value={selectedKind}
+          onChange={setSelectedKind}
+        />
+      )}
       {visibleEntitlements.length > 0 && !hadNothingToRedeem && (
         <AppText variant="captionStrong" color="textSecondary" style={styles.hint}>
           {t(
@@ -79,16 +84,19 @@ export function ValidResult({ customerLabel, response }: Props) {
         <EntitlementCard
           entitlement={entitlement}
           isScannedTicket={entitlement.id === ticketEntitlementId}
+          isGuarded={areCardsGuarded}
           onPress={() => selectEntitlement(entitlement.id)}
         />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <StatusMessage
-          icon={Ticket}
-          title={t(`result.emptyTitle.${selectedKind}`)}
-          body={t('result.emptyBody')}
-        />
+        hasEntitlements ? (
+          <StatusMessage
+            icon={Ticket}
+            title={t(`result.emptyTitle.${selectedKind}`)}
+            body={t('result.emptyBody')}
+          />
+        ) : null
       }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

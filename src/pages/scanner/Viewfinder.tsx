@@ -39,7 +39,7 @@ function getCornerPaths({ left, top, right, bottom }: Frame): string[] {
 /** A full-width strip of scrim with a rounded opening. The camera decodes outside it too. */
 export function Viewfinder({ status, isCollapsed }: Props) {
   const { width, height: windowHeight } = useWindowDimensions();
-  const size = Math.round(Math.min(width * 0.74, windowHeight * 0.42, MAX_SIZE));
+  const size = Math.round(Math.min(width * 0.74, windowHeight * 0.38, MAX_SIZE));
   const height = isCollapsed ? Math.round(size * 0.6) : size;
 
   const cornerPaths = getCornerPaths({

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { SAMPLE_CODES } from '../../../dev/sampleCodes';
-import { pressButton, runAction, selectTab } from '../../support/actions';
+import {
+  advanceTime,
+  pressButton,
+  runAction,
+  selectService,
+  selectTab,
+} from '../../support/actions';
 import { createApiWithLastRedemption } from '../../support/factories';
 import { renderConfirmSheet, renderScanResult } from '../../support/renderApp';
 
@@ -28,7 +34,7 @@ test('shows no balance for unlimited uses', async () => {
   await renderScanResult();
   await selectTab('Subscriptions');
 
-  await pressButton('Wash Club');
+  await selectService('Wash Club');
 
   expect(screen.getByText('No limit on uses this period.')).toBeOnTheScreen();
   expect(screen.queryByText('Remaining now')).not.toBeOnTheScreen();
@@ -81,7 +87,7 @@ describe('success', () => {
   test('uses a new id for a deliberate second redemption', async () => {
     const { api } = await renderConfirmSheet();
     await pressButton('Confirm');
-    await pressButton('Premium car wash');
+    await selectService('Premium car wash');
 
     await pressButton('Confirm');
 
@@ -90,7 +96,7 @@ describe('success', () => {
 
   test("stays Valid after a ticket's last use", async () => {
     await renderScanResult(SAMPLE_CODES.ticket);
-    await pressButton('Express wash');
+    await selectService('Express wash');
 
     await pressButton('Confirm');
 
@@ -99,10 +105,31 @@ describe('success', () => {
   });
 });
 
+describe('repeated taps at one position', () => {
+  test('do not open the card behind Confirm after a redemption', async () => {
+    await renderConfirmSheet();
+    await pressButton('Confirm');
+    await advanceTime(600);
+
+    await pressButton('Vacuum, 10 minutes');
+
+    expect(screen.queryByText('Confirm redemption')).not.toBeOnTheScreen();
+  });
+
+  test('do not confirm a sheet that has just opened', async () => {
+    const { api } = await renderScanResult();
+    await pressButton('Premium car wash');
+
+    await pressButton('Confirm');
+
+    expect(api.countRequests('POST /redemptions')).toBe(0);
+  });
+});
+
 describe('rejection', () => {
   beforeEach(async () => {
     const { api } = await renderScanResult(SAMPLE_CODES.lastUse);
-    await pressButton('Premium car wash');
+    await selectService('Premium car wash');
     api.backend.redeemEntitlement({ id: 'other-device', entitlementId: 'last-wash' });
     await pressButton('Confirm');
   });

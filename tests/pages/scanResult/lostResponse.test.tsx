@@ -7,6 +7,7 @@ import {
   reconnectNetwork,
   runAction,
   scanCode,
+  selectService,
   selectTab,
 } from '../../support/actions';
 import { renderConfirmSheet, renderScanResult } from '../../support/renderApp';
@@ -40,7 +41,7 @@ describe('when the server commits and the response is lost', () => {
   test('charges once after Cancel and a second Confirm', async () => {
     const { api } = await renderAfterFault('dropNextResponse');
     await pressButton('Cancel');
-    await pressButton('Premium car wash');
+    await selectService('Premium car wash');
 
     await pressButton('Confirm');
 
@@ -64,7 +65,7 @@ describe('when the server commits and the response is lost', () => {
     await leaveScanResult();
     api.failNextRequest('GET /redemptions/{id}');
     await scanCode(SAMPLE_CODES.account);
-    await pressButton('Premium car wash');
+    await selectService('Premium car wash');
 
     await pressButton('Confirm');
 
@@ -92,7 +93,7 @@ describe('when the server commits and the response is lost', () => {
 
   test("stays Valid on reconnection when it was a ticket's last use", async () => {
     const { api } = await renderScanResult(SAMPLE_CODES.ticket);
-    await pressButton('Express wash');
+    await selectService('Express wash');
     api.dropNextResponse('POST /redemptions');
     await pressButton('Confirm');
 
@@ -199,7 +200,7 @@ test.each([
   api.replaceNextResponse('POST /redemptions', response);
   await pressButton('Confirm');
   await pressButton('Cancel');
-  await pressButton('Premium car wash');
+  await selectService('Premium car wash');
 
   await pressButton('Confirm');
 

@@ -17,6 +17,7 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { submitRedemption } from '../../../redux/redemptionThunks';
 import { useBreakpoints } from '../../../theme/layout';
 import { spacing } from '../../../theme/metrics';
+import { useIsConfirmGuarded } from '../tapGuards';
 import { useEntitlementText } from '../useEntitlementText';
 import { BalancePreview } from './BalancePreview';
 import { FailureNotice } from './FailureNotice';
@@ -29,6 +30,7 @@ export function ConfirmSheet({ confirmation, entitlement, customerLabel }: Props
   const dispatch = useAppDispatch();
   const { isNarrow, isShort, hasLargeText } = useBreakpoints();
   const { formatName, formatBalance } = useEntitlementText();
+  const isConfirmGuarded = useIsConfirmGuarded();
   const { failure, isResumed, isSubmitting } = confirmation;
   const canSubmit = failure === null || failure.kind === 'unconfirmed';
 
@@ -60,6 +62,7 @@ export function ConfirmSheet({ confirmation, entitlement, customerLabel }: Props
           icon={failure ? Repeat : TickCircle}
           background={failure ? 'primaryButton' : 'success'}
           isBusy={isSubmitting}
+          isGuarded={isConfirmGuarded}
           onPress={confirmRedemption}
         />
       )}
