@@ -7,14 +7,18 @@ import { API_URL } from '../support/settings';
 
 export type Language = 'en' | 'lt';
 
+type SignInOptions = { language?: Language; serverUrl?: string; path?: string };
+
+/** Signs in and opens `path`, which is relative to /back-office. */
 export async function signIn(
   page: Page,
   { email, password }: Administrator,
-  { language = 'en', serverUrl = API_URL }: { language?: Language; serverUrl?: string } = {},
+  { language = 'en', serverUrl = API_URL, path = '/' }: SignInOptions = {},
 ): Promise<void> {
-  await page.goto(`${serverUrl}/back-office/sign-in?locale=${language}`);
+  const query = new URLSearchParams({ locale: language, next: `/back-office${path}` });
+  await page.goto(`${serverUrl}/back-office/sign-in?${query}`);
   await submitForm(page, { login: email, password });
-  await expect(page).toHaveURL(`${serverUrl}/back-office/`);
+  await expect(page).toHaveURL(`${serverUrl}/back-office${path}`);
 }
 
 /** Opens `path`, which is relative to /back-office, on the server of the current page. */

@@ -22,7 +22,7 @@ function createErrorState(status: number): PageState {
     path: '/sites',
     enter: async (page, language) => {
       const args = ['scripts/runPython.mjs', '-c', RENDER_ERROR_PAGE, language, String(status)];
-      const body = execFileSync(process.execPath, args, { cwd: ROOT_DIRECTORY });
+      const body = execFileSync(process.execPath, args, { cwd: ROOT_DIRECTORY, stdio: 'pipe' });
       await page.route(page.url(), (route) =>
         route.fulfill({ status, body, contentType: 'text/html' }),
       );

@@ -4,9 +4,10 @@ import pytest
 
 from tests.support.back_office import get_text, get_texts, parse_html
 from tests.support.back_office_routes import create_path_rows
-from tikra.back_office.audit_messages import AUDIT_SENTENCES, DETAIL_LABELS
-from tikra.models import AuditAction, AuditEvent
+from tikra.back_office.audit_messages import DETAIL_LABELS
+from tikra.models import AuditAction, AuditEvent, Locale
 from tikra.services.administrators import PreferencesUpdate
+from tikra.services.audit import record_audit_event
 from tikra.services.catalogue import PresetInput
 from tikra.services.entitlements import EntitlementUpdate
 from tikra.services.operators import OperatorUpdate
@@ -19,8 +20,26 @@ async def get_latest_entry(back_office):
     return [get_text(line) for line in entry.select("p")]
 
 
-def test_every_action_has_sentence():
-    assert set(AUDIT_SENTENCES) == set(AuditAction)
+async def record_every_action(session, *, customer, **arguments):
+    for action in AuditAction:
+        record_audit_event(
+            session,
+            action,
+            subject_id=customer.id,
+            subject_name="Example",
+            customer_id=customer.id,
+            **arguments,
+        )
+
+
+@pytest.mark.parametrize("locale", Locale)
+async def test_every_action_has_its_own_sentence(back_office, factory, locale):
+    await back_office.submit_form(f"/account/language?locale={locale}")
+    await factory.call_as_actor(record_every_action, customer=await factory.create_customer())
+
+    sentences = get_texts(await back_office.get("/audit-log"), ".audit-sentence")
+
+    assert len(set(sentences[: len(AuditAction)])) == len(AuditAction)
 
 
 @pytest.mark.parametrize(

@@ -11,9 +11,11 @@ from websockets.frames import CloseCode
 from dev.server_process import run_server_process
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.requests import post_redemption
+from tikra.services.redemption_events import publish_redemption_event
 from tikra.services.tokens import TokenKind
 
 TIMEOUT_SECONDS = 30
+BURST_SIZE = 200
 
 
 @pytest.fixture(scope="module")
@@ -85,6 +87,20 @@ async def test_other_organisations_redemption_is_not_announced(
     await post_redemption(other_client, await other_factory.create_entitlement())
 
     assert await receive_message(socket) == "heartbeat"
+
+
+async def test_burst_of_events_is_combined(socket, database, factory):
+    await asyncio.gather(
+        *(
+            publish_redemption_event(database, organisation_id=factory.organisation.id)
+            for _ in range(BURST_SIZE)
+        )
+    )
+
+    message_count = 0
+    while await receive_message(socket) == "changed":
+        message_count += 1
+    assert 1 <= message_count < BURST_SIZE / 10
 
 
 async def test_idle_socket_closes_when_session_ends(socket, back_office):

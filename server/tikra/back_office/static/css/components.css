@@ -211,7 +211,7 @@ a.statistic:hover {
   text-align: right;
 }
 
-@media (width < 900px), (1024px <= width < 1130px) {
+@media (width < 900px) {
   .statistics {
     grid-auto-flow: row;
     grid-template-columns: 1fr 1fr;
@@ -227,6 +227,11 @@ a.statistic:hover {
   .statistic > :first-child {
     display: grid;
     align-content: space-between;
+  }
+
+  .statistic strong {
+    font-size: 1.375rem;
+    line-height: 2rem;
   }
 
   .statistic .icon-tile {

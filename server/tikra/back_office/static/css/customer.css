@@ -1,14 +1,17 @@
 .customer-columns {
   --columns: minmax(380px, 2fr) 3fr;
-  align-items: start;
 }
 
 .balance {
   --progress-color: var(--success);
   display: flex;
   flex-wrap: wrap;
-  gap: 0 10px;
+  gap: 2px 10px;
   align-items: center;
+}
+
+.balance-unavailable {
+  --progress-color: var(--text-secondary);
 }
 
 .balance .progress {

@@ -7,8 +7,7 @@
 .filters-actions {
   display: flex;
   gap: 8px;
-  align-items: start;
-  padding-top: 24px;
+  align-items: end;
 }
 
 .filters-toggle {

@@ -136,13 +136,13 @@
   }
 }
 
-@media (width < 1180px) {
+@media (width < 1000px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }
 }
 
-@media (width < 1024px) {
+@media (width < 1180px) {
   .workspace {
     display: block;
     background: none;

@@ -125,7 +125,7 @@
   box-shadow: 0 1px 3px rgb(0 0 0 / 10%);
 }
 
-@media (width >= 1024px) {
+@media (width >= 1180px) {
   .sidebar {
     flex-direction: column;
     height: 100dvh;
@@ -143,7 +143,7 @@
   }
 }
 
-@media (width < 1024px) {
+@media (width < 1180px) {
   html {
     scroll-padding-top: 76px;
   }

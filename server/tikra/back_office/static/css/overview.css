@@ -55,6 +55,7 @@
 
 .hour-chart text {
   fill: currentcolor;
+  font-size: clamp(0.625rem, 46cqi, 0.75rem);
   text-anchor: middle;
 }
 
@@ -85,10 +86,12 @@
   display: grid;
   gap: 14px;
   align-content: start;
-  max-height: 260px;
-  margin-inline: -4px;
-  padding: 6px 4px 4px;
+  max-height: 236px;
+  margin: 0 -4px -16px;
+  padding: 6px 4px 20px;
   overflow-y: auto;
+  /* The fade shows that more sites follow. */
+  mask-image: linear-gradient(to top, transparent, #000 20px);
 }
 
 .site-totals a {

@@ -18,6 +18,10 @@
   text-decoration: underline;
 }
 
+.cell-actions .link {
+  white-space: nowrap;
+}
+
 .cell-title > a {
   font-weight: 600;
 }
@@ -35,7 +39,7 @@
 
 .identifier {
   display: inline-block;
-  max-width: 18ch;
+  max-width: clamp(11ch, 12vw, 18ch);
   overflow: hidden;
   text-overflow: ellipsis;
   vertical-align: bottom;
@@ -78,7 +82,7 @@
   }
 
   .table td {
-    max-width: 320px;
+    max-width: min(320px, 24vw);
     height: 45px;
     padding-block: 8px;
     border-top: 1px solid var(--border);
@@ -96,6 +100,14 @@
 
   .cell-actions > :not(:first-child, dialog) {
     margin-left: 14px;
+  }
+}
+
+@media (720px <= width < 1000px) {
+  .table th,
+  .table .nowrap,
+  .table .cell-actions {
+    white-space: normal;
   }
 }
 
@@ -167,6 +179,7 @@
   }
 
   .table .identifier {
+    max-width: 18ch;
     color: var(--text);
   }
 

@@ -91,7 +91,9 @@ function replaceContent(content) {
     row.classList.toggle('new-row', !oldContent.querySelector(selector));
   }
   const focusedHref = oldContent.querySelector('a:focus')?.getAttribute('href');
+  const scrollOffset = oldContent.querySelector('.site-totals')?.scrollTop ?? 0;
   oldContent.replaceWith(content);
+  content.querySelector('.site-totals')?.scrollTo(0, scrollOffset);
   content.querySelector(`a[href="${focusedHref}"]`)?.focus({ preventScroll: true });
 }
 

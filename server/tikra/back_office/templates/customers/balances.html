@@ -22,7 +22,7 @@
       <td class="cell-title">{{ translator.get_service_name(entitlement) }}</td>
       <td class="cell-line">{{ _(labels.ENTITLEMENT_KINDS[entitlement.kind]) }}</td>
       <td class="cell-line">
-        <div class="balance">
+        <div class="balance{{ ' balance-unavailable' if balance.rejection_code }}">
           <progress class="progress" value="{{ balance.remaining_uses if use_limit else 1 }}" max="{{ use_limit or 1 }}" aria-hidden="true"></progress>
           {% if use_limit %}
           <span>{{ _("%(remaining)s of %(total)s", remaining=translator.format_number(balance.remaining_uses), total=translator.format_number(use_limit)) }}</span>

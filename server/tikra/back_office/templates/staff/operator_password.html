@@ -8,7 +8,7 @@
 
 {% block content %}
 {% call forms.card(form, _("Reset password"), "/back-office/staff") %}
-  {{ ui.notice(_("This signs %(login)s out on every phone.", login=operator.login)) }}
+  {{ ui.notice(_("This signs “%(login)s” out on every phone.", login=operator.login)) }}
   {{ forms.field(form.password, autocomplete="new-password", autofocus=true) }}
 {% endcall %}
 {% endblock %}
