@@ -85,3 +85,7 @@ def test_valid_cell_is_parsed(column, text, expected_value):
 )
 def test_invalid_cell_gets_error_with_its_cause(column, text, expected_kind):
     assert parse_row(**{column: text}).errors == ((2, column, text, expected_kind, None),)
+
+
+def test_number_beyond_integer_conversion_limit_is_an_error():
+    assert [error.kind for error in parse_row(uses="9" * 5000).errors] == ["invalid_uses"]

@@ -3,39 +3,32 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date
+from functools import cache, partial
 from typing import NamedTuple
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from pydantic import ValidationError
-
-from tikra.models import EntitlementKind, ImportColumn, RowErrorKind, ServicePreset
-from tikra.services.catalogue import build_entitlement_input
+from tikra.models import EntitlementKind, ImportColumn, RowErrorKind
 from tikra.services.imports.code_checks import check_codes
 from tikra.services.imports.errors import RowError, build_row_error
 from tikra.services.imports.parsing import ParsedRow
 from tikra.services.imports.purchase_checks import check_leading_zeros, check_stored_purchase
 from tikra.services.imports.stored_data import StoredData
+from tikra.services.imports.terms import Terms, resolve_terms
 
 
 class NewPurchase(NamedTuple):
-    """A row whose empty cells have been filled in from its preset."""
-
     row: ParsedRow
-    entitlement_id: UUID
-    customer_row_id: UUID
-    preset: ServicePreset
-    uses: int | None
-    valid_from: date
-    valid_until: date
+    terms: Terms
 
 
 @dataclass
 class ImportPlan:
     """What confirming would write. It must not be written if it has errors."""
 
-    new_purchases: list[NewPurchase] = field(default_factory=list)
     # Keyed by external id.
-    new_customer_row_ids: dict[str, UUID] = field(default_factory=dict)
+    stored_customer_row_ids: dict[str, UUID]
+    new_customer_ids: set[str] = field(default_factory=set)
+    new_purchases: list[NewPurchase] = field(default_factory=list)
     # Each new code, with the first purchase that has it.
     new_codes: dict[str, NewPurchase] = field(default_factory=dict)
     errors: list[RowError] = field(default_factory=list)
@@ -44,7 +37,9 @@ class ImportPlan:
 def plan_import(
     rows: Sequence[ParsedRow], stored_data: StoredData, *, default_valid_from: date, timezone: str
 ) -> ImportPlan:
-    plan = ImportPlan(errors=[*_check_purchase_ids(rows), *check_codes(rows, stored_data.codes)])
+    plan = ImportPlan(stored_data.customer_row_ids)
+    plan.errors += [*_check_purchase_ids(rows), *check_codes(rows, stored_data.codes)]
+    get_terms = cache(partial(resolve_terms, stored_data.presets))
     conflicting_row_numbers = {error.row_number for error in plan.errors}
     for row in rows:
         if row.purchase_id in stored_data.purchases:
@@ -53,7 +48,12 @@ def plan_import(
         elif errors := list(_check_new_purchase(row, stored_data, default_valid_from)):
             plan.errors += errors
         elif row.source.row_number not in conflicting_row_numbers:
-            _add_purchase(plan, row, stored_data, default_valid_from)
+            valid_from = row.valid_from or default_valid_from
+            if terms := get_terms(row.service_name, row.uses, valid_from, row.valid_until):
+                _add_purchase(plan, NewPurchase(row, terms), stored_data)
+            else:
+                kind = RowErrorKind.INVALID_DATE
+                plan.errors.append(build_row_error(row.source, ImportColumn.VALID_FROM, kind))
     return plan
 
 
@@ -90,36 +90,10 @@ def _check_new_purchase(
         yield build_row_error(row.source, ImportColumn.VALID_UNTIL, kind, valid_from)
 
 
-def _add_purchase(
-    plan: ImportPlan, row: ParsedRow, stored_data: StoredData, default_valid_from: date
-) -> None:
-    preset = stored_data.presets[row.service_name]
-    customer_row_id = stored_data.customer_row_ids.get(row.customer_id)
-    if customer_row_id is None:
-        customer_row_id = plan.new_customer_row_ids.setdefault(row.customer_id, uuid4())
-    try:
-        data = build_entitlement_input(
-            preset,
-            external_id=row.purchase_id,
-            customer_id=customer_row_id,
-            valid_from=row.valid_from or default_valid_from,
-            valid_until=row.valid_until,
-            uses=row.uses,
-        )
-    except ValidationError:
-        # Each cell is valid, but valid_from plus the preset's validity exceeds MAX_YEAR.
-        error = build_row_error(row.source, ImportColumn.VALID_FROM, RowErrorKind.INVALID_DATE)
-        plan.errors.append(error)
-        return
-    purchase = NewPurchase(
-        row=row,
-        entitlement_id=uuid4(),
-        customer_row_id=customer_row_id,
-        preset=preset,
-        uses=data.total_uses or data.period_uses,
-        valid_from=data.valid_from,
-        valid_until=data.valid_until,
-    )
+def _add_purchase(plan: ImportPlan, purchase: NewPurchase, stored_data: StoredData) -> None:
+    row = purchase.row
     plan.new_purchases.append(purchase)
+    if row.customer_id not in plan.stored_customer_row_ids:
+        plan.new_customer_ids.add(row.customer_id)
     if row.code and row.code not in stored_data.codes:
         plan.new_codes.setdefault(row.code, purchase)

@@ -78,9 +78,9 @@ def list_sample_purchases(purchase_import: PurchaseImport) -> list[SamplePurchas
 def _store_counts(purchase_import: PurchaseImport, plan: ImportPlan, upload_day: date) -> None:
     purchase_import.new_purchase_count = len(plan.new_purchases)
     purchase_import.expired_purchase_count = sum(
-        purchase.valid_until < upload_day for purchase in plan.new_purchases
+        purchase.terms.valid_until < upload_day for purchase in plan.new_purchases
     )
-    purchase_import.new_customer_count = len(plan.new_customer_row_ids)
+    purchase_import.new_customer_count = len(plan.new_customer_ids)
     purchase_import.new_code_count = len(plan.new_codes)
     purchase_import.error_count = len(plan.errors)
     purchase_import.invalid_row_count = len({error.row_number for error in plan.errors})
@@ -103,14 +103,14 @@ def _build_sample(purchase: NewPurchase) -> SamplePurchase:
         row_number=purchase.row.source.row_number,
         purchase_id=purchase.row.purchase_id,
         customer_id=purchase.row.customer_id,
-        service_name_en=purchase.preset.name_en,
-        service_name_lt=purchase.preset.name_lt,
+        service_name_en=purchase.terms.preset.name_en,
+        service_name_lt=purchase.terms.preset.name_lt,
         code=purchase.row.code,
         has_ticket=purchase.row.has_ticket,
-        uses=purchase.uses,
-        period_interval=purchase.preset.period_interval,
-        valid_from=purchase.valid_from,
-        valid_until=purchase.valid_until,
+        uses=purchase.terms.uses,
+        period_interval=purchase.terms.preset.period_interval,
+        valid_from=purchase.terms.valid_from,
+        valid_until=purchase.terms.valid_until,
     )
 
 

@@ -7,7 +7,7 @@ from tikra.services.catalogue import normalize_service_name
 from tikra.services.dates import get_last_included_date, get_local_date
 from tikra.services.imports.errors import RowError, build_row_error
 from tikra.services.imports.parsing import ParsedRow
-from tikra.services.imports.stored_data import PurchaseTerms, StoredData
+from tikra.services.imports.stored_data import StoredData, StoredTerms
 
 
 def check_leading_zeros(row: ParsedRow, stored_data: StoredData) -> Iterator[RowError]:
@@ -53,7 +53,7 @@ def _find_differences(
         yield ImportColumn.VALID_UNTIL, last_day
 
 
-def _is_same_service(name: str, preset: ServicePreset | None, terms: PurchaseTerms) -> bool:
+def _is_same_service(name: str, preset: ServicePreset | None, terms: StoredTerms) -> bool:
     """The preset may have been deleted, or renamed in one language, since the purchase."""
     names = {preset.name_en, preset.name_lt} if preset else {name}
     stored_names = {terms.service_name_en, terms.service_name_lt}

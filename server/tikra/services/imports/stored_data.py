@@ -21,7 +21,7 @@ ValueT = TypeVar("ValueT")
 _KEY_BATCH_SIZE = 5000
 
 
-class PurchaseTerms(NamedTuple):
+class StoredTerms(NamedTuple):
     service_name_en: str
     service_name_lt: str
     uses: int | None
@@ -32,7 +32,7 @@ class PurchaseTerms(NamedTuple):
 
 class StoredPurchase(NamedTuple):
     customer_id: str
-    terms: PurchaseTerms
+    terms: StoredTerms
 
 
 class StoredCode(NamedTuple):
@@ -119,7 +119,7 @@ async def load_stored_data(
 
     purchase_ids = {row.purchase_id for row in rows}
     # Purchases with equal terms share one tuple, to save memory.
-    build_terms = cache(PurchaseTerms)
+    build_terms = cache(StoredTerms)
     purchases = await load_by_key(
         _PURCHASES,
         purchase_ids,

@@ -1,86 +1,92 @@
 """Writes a plan's customers, entitlements and codes.
 
 Constructing a table object costs more than inserting it. Rows that differ only in their ids are
-therefore copied from one object, which the shared builders construct.
+therefore copied from one prototype, which the shared builders construct.
 """
 
 from collections import defaultdict
-from collections.abc import Hashable, Iterator
+from collections.abc import Iterator
 from datetime import datetime
-from uuid import uuid4
+from typing import NamedTuple
+from uuid import UUID, uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tikra.models import CodeKind, Customer, CustomerCode, Entitlement
 from tikra.services.audit import Actor
 from tikra.services.bulk_insert import ColumnValues, insert_rows
-from tikra.services.catalogue import build_entitlement_input
 from tikra.services.codes import CodeInput, build_code
 from tikra.services.entitlements import build_entitlement
-from tikra.services.imports.planning import ImportPlan, NewPurchase
+from tikra.services.imports.parsing import ParsedRow
+from tikra.services.imports.planning import ImportPlan
+from tikra.services.imports.terms import Terms, build_prototype_input
+
+
+class _Context(NamedTuple):
+    actor: Actor
+    now: datetime
+    # Both map an external id to a primary key, which is generated on first use.
+    customer_ids: defaultdict[str, UUID]
+    entitlement_ids: defaultdict[str, UUID]
 
 
 async def write_plan(
     session: AsyncSession, *, actor: Actor, plan: ImportPlan, now: datetime
 ) -> None:
-    await insert_rows(session, Customer, _generate_customers(plan, actor, now))
-    await insert_rows(session, Entitlement, _generate_entitlements(plan, actor, now))
-    await insert_rows(session, CustomerCode, _generate_codes(plan, actor, now))
+    customer_ids = defaultdict(uuid4, plan.stored_customer_row_ids)
+    context = _Context(actor, now, customer_ids, entitlement_ids=defaultdict(uuid4))
+    await insert_rows(session, Customer, _generate_customers(plan, context))
+    await insert_rows(session, Entitlement, _generate_entitlements(plan, context))
+    await insert_rows(session, CustomerCode, _generate_codes(plan, context))
 
 
-def _generate_customers(plan: ImportPlan, actor: Actor, now: datetime) -> Iterator[ColumnValues]:
-    prototype = {"organisation_id": actor.organisation_id, "created_at": now}
-    for external_id, row_id in plan.new_customer_row_ids.items():
-        yield prototype | {"id": row_id, "external_id": external_id}
+def _generate_customers(plan: ImportPlan, context: _Context) -> Iterator[ColumnValues]:
+    prototype = {"organisation_id": context.actor.organisation_id, "created_at": context.now}
+    for external_id in sorted(plan.new_customer_ids):
+        yield prototype | {"id": context.customer_ids[external_id], "external_id": external_id}
 
 
-def _generate_entitlements(plan: ImportPlan, actor: Actor, now: datetime) -> Iterator[ColumnValues]:
-    groups: dict[Hashable, list[NewPurchase]] = defaultdict(list)
-    for purchase in plan.new_purchases:
-        terms = (purchase.preset.id, purchase.uses, purchase.valid_from, purchase.valid_until)
-        groups[terms].append(purchase)
-    for purchases in groups.values():
-        prototype = _build_entitlement(purchases[0], actor, now).model_dump()
-        for purchase in purchases:
+def _generate_entitlements(plan: ImportPlan, context: _Context) -> Iterator[ColumnValues]:
+    rows_by_terms: dict[Terms, list[ParsedRow]] = defaultdict(list)
+    for row, terms in plan.new_purchases:
+        rows_by_terms[terms].append(row)
+    for terms, rows in rows_by_terms.items():
+        prototype = _build_entitlement(terms, context).model_dump()
+        for row in rows:
             yield prototype | {
-                "id": purchase.entitlement_id,
-                "external_id": purchase.row.purchase_id,
-                "customer_id": purchase.customer_row_id,
+                "id": context.entitlement_ids[row.purchase_id],
+                "external_id": row.purchase_id,
+                "customer_id": context.customer_ids[row.customer_id],
             }
 
 
-def _generate_codes(plan: ImportPlan, actor: Actor, now: datetime) -> Iterator[ColumnValues]:
+def _generate_codes(plan: ImportPlan, context: _Context) -> Iterator[ColumnValues]:
     prototypes: dict[CodeKind, dict[str, object]] = {}
-    for code, purchase in plan.new_codes.items():
-        kind = purchase.row.code_kind or CodeKind.ACCOUNT
+    for row, terms in plan.new_codes.values():
+        kind = row.code_kind or CodeKind.ACCOUNT
         if kind not in prototypes:
-            prototypes[kind] = _build_code(purchase, kind, actor, now).model_dump()
+            prototypes[kind] = _build_code(kind, terms, context).model_dump()
         yield prototypes[kind] | {
             "id": uuid4(),
-            "code": code,
-            "customer_id": purchase.customer_row_id,
-            "entitlement_id": purchase.entitlement_id if kind is CodeKind.TICKET else None,
+            "code": row.code,
+            "customer_id": context.customer_ids[row.customer_id],
+            "entitlement_id": context.entitlement_ids[row.purchase_id] if row.has_ticket else None,
         }
 
 
-def _build_entitlement(purchase: NewPurchase, actor: Actor, now: datetime) -> Entitlement:
-    data = build_entitlement_input(
-        purchase.preset,
-        external_id=purchase.row.purchase_id,
-        customer_id=purchase.customer_row_id,
-        valid_from=purchase.valid_from,
-        valid_until=purchase.valid_until,
-        uses=purchase.uses,
-    )
-    return build_entitlement(actor=actor, data=data, now=now)
+def _build_entitlement(terms: Terms, context: _Context) -> Entitlement:
+    data = build_prototype_input(terms.preset, terms.uses, terms.valid_from, terms.valid_until)
+    return build_entitlement(actor=context.actor, data=data, now=context.now)
 
 
-def _build_code(purchase: NewPurchase, kind: CodeKind, actor: Actor, now: datetime) -> CustomerCode:
-    entitlement = _build_entitlement(purchase, actor, now) if kind is CodeKind.TICKET else None
+def _build_code(kind: CodeKind, terms: Terms, context: _Context) -> CustomerCode:
+    entitlement = _build_entitlement(terms, context)
+    ticket_entitlement = entitlement if kind is CodeKind.TICKET else None
     data = CodeInput(
-        customer_id=purchase.customer_row_id,
+        customer_id=entitlement.customer_id,
         kind=kind,
-        entitlement_id=entitlement.id if entitlement else None,
-        code=purchase.row.code,
+        entitlement_id=ticket_entitlement.id if ticket_entitlement else None,
     )
-    return build_code(actor=actor, data=data, entitlement=entitlement, now=now)
+    return build_code(
+        actor=context.actor, data=data, entitlement=ticket_entitlement, now=context.now
+    )
