@@ -11,8 +11,6 @@ type Props = {
   icon: IconComponent;
   background?: 'primaryButton' | 'success' | 'error';
   isBusy?: boolean;
-  /** Ignores presses without a change of appearance. */
-  isGuarded?: boolean;
   onPress: () => void;
 };
 
@@ -21,7 +19,6 @@ export function PrimaryButton({
   icon: Icon,
   background = 'primaryButton',
   isBusy = false,
-  isGuarded = false,
   onPress,
 }: Props) {
   const { colors } = useTheme();
@@ -29,7 +26,7 @@ export function PrimaryButton({
   return (
     <ScalePressable
       aria-busy={isBusy}
-      disabled={isBusy || isGuarded}
+      disabled={isBusy}
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import Toast, { type ToastConfig, type ToastData } from 'react-native-toast-message';
 
 import { AppText } from '../components/AppText';
@@ -18,17 +18,16 @@ const TOAST_LAYOUTS: ToastConfig = {
   error: (toast) => toast.isVisible && <ToastCard {...toast} tone="error" />,
 };
 
+/** The toast fades in where Confirm was, without sliding, so that it receives any extra tap. */
 export function ToastHost() {
   const insets = useContentInsets();
-  const duration = useReducedMotion() ? 0 : durations.transition;
 
   return (
     <Toast
       config={TOAST_LAYOUTS}
       position="bottom"
-      // Above the bottom button, where Confirm was, so that the toast receives any extra taps.
       bottomOffset={insets.bottom + sizes.button + spacing.gap}
-      animationConfig={{ type: 'timing', duration }}
+      animationConfig={{ type: 'timing', duration: 0 }}
     />
   );
 }
@@ -38,7 +37,7 @@ function ToastCard({ tone, text1: title, text2: body }: ToastData & { tone: Toas
   useAnnouncement(title, body);
 
   return (
-    <View style={styles.column}>
+    <Animated.View entering={FadeIn.duration(durations.transition)} style={styles.column}>
       <Card
         accessible
         role="alert"
@@ -55,7 +54,7 @@ function ToastCard({ tone, text1: title, text2: body }: ToastData & { tone: Toas
           </AppText>
         </View>
       </Card>
-    </View>
+    </Animated.View>
   );
 }
 

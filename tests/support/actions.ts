@@ -37,13 +37,6 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
-/** Taps a card at a deliberate pace, outside the guards against repeated taps. */
-export async function selectService(name: string) {
-  await advanceTime(1_000);
-  await pressButton(name);
-  await advanceTime(400);
-}
-
 export function selectTab(name: string) {
   return pressControl('tab', name);
 }

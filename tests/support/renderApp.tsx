@@ -7,7 +7,7 @@ import { SAMPLE_CODES } from '../../dev/sampleCodes';
 import { ACTIVE_OPERATOR } from '../../dev/testLogins';
 import { App } from '../../src/App';
 import * as storeModule from '../../src/redux/createStore';
-import { advanceTime, scanCode, selectService } from './actions';
+import { advanceTime, pressButton, scanCode } from './actions';
 import { fakeCamera, PERMISSIONS } from './fakeCamera';
 import { setIsConnected } from './fakeNetwork';
 
@@ -51,6 +51,6 @@ export async function renderScanResult(code = SAMPLE_CODES.account, options?: Op
 /** Opens the sheet for Premium car wash, which has 2 of 3 uses remaining. */
 export async function renderConfirmSheet(options?: Options) {
   const app = await renderScanResult(SAMPLE_CODES.account, options);
-  await selectService('Premium car wash');
+  await pressButton('Premium car wash');
   return app;
 }

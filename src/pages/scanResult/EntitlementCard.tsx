@@ -15,14 +15,9 @@ import { BalanceRing } from './BalanceRing';
 import { EntitlementActivity } from './EntitlementActivity';
 import { useEntitlementText } from './useEntitlementText';
 
-type Props = {
-  entitlement: Entitlement;
-  isScannedTicket: boolean;
-  isGuarded: boolean;
-  onPress: () => void;
-};
+type Props = { entitlement: Entitlement; isScannedTicket: boolean; onPress: () => void };
 
-export function EntitlementCard({ entitlement, isScannedTicket, isGuarded, onPress }: Props) {
+export function EntitlementCard({ entitlement, isScannedTicket, onPress }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isNarrow, hasLargeText } = useBreakpoints();
@@ -34,7 +29,7 @@ export function EntitlementCard({ entitlement, isScannedTicket, isGuarded, onPre
   );
 
   return (
-    <ScalePressable disabled={!isEnabled || isGuarded} onPress={onPress} style={styles.item}>
+    <ScalePressable disabled={!isEnabled} onPress={onPress} style={styles.item}>
       <Card style={[styles.card, { borderColor: isScannedTicket ? colors.brand : colors.surface }]}>
         <View style={styles.row}>
           {!hasLargeText && <BalanceRing entitlement={entitlement} />}

@@ -17,6 +17,7 @@ import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ConfirmSheet } from './confirm/ConfirmSheet';
 import { InvalidResult } from './InvalidResult';
+import { useRepeatedTapDetection } from './useRepeatedTapDetection';
 import { ValidResult } from './ValidResult';
 
 export function ScanResultScreen() {
@@ -27,6 +28,7 @@ export function ScanResultScreen() {
   const dispatch = useAppDispatch();
   const lookup = useAppSelector((state) => state.lookup);
   const confirmation = useAppSelector((state) => state.confirmation);
+  const { recordTouch, isRepeatedTap } = useRepeatedTapDetection();
   const isSheetOpen = confirmation !== null;
 
   // Every way of leaving this screen unmounts it.
@@ -52,7 +54,7 @@ export function ScanResultScreen() {
     confirmation && findEntitlement(lookup, confirmation.request.entitlementId);
 
   return (
-    <>
+    <View style={styles.root} onStartShouldSetResponderCapture={recordTouch}>
       <Screen
         tintColor={outcomeColors[response.outcome].backgroundTint[scheme]}
         isCovered={isSheetOpen}
@@ -62,7 +64,13 @@ export function ScanResultScreen() {
         {response.outcome !== 'VALID' && (
           <InvalidResult outcome={response.outcome} code={code} response={response} />
         )}
-        {customerLabel && <ValidResult customerLabel={customerLabel} response={response} />}
+        {customerLabel && (
+          <ValidResult
+            customerLabel={customerLabel}
+            isRepeatedTap={isRepeatedTap}
+            response={response}
+          />
+        )}
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
           <PrimaryButton
             label={t('result.scanNext')}
@@ -76,12 +84,14 @@ export function ScanResultScreen() {
           confirmation={confirmation}
           entitlement={selectedEntitlement}
           customerLabel={customerLabel}
+          isRepeatedTap={isRepeatedTap}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  root: { flex: 1 },
   footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
 });

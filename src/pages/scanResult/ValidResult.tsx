@@ -22,22 +22,23 @@ import { EntitlementCard } from './EntitlementCard';
 import { getNextStep } from './nextStep';
 import { NothingToRedeemCard } from './NothingToRedeemCard';
 import { OutcomeBanner } from './OutcomeBanner';
-import { useAreCardsGuarded } from './tapGuards';
 
-type Props = { customerLabel: string; response: LookupResponse };
+type Props = { customerLabel: string; response: LookupResponse; isRepeatedTap: () => boolean };
 
-export function ValidResult({ customerLabel, response }: Props) {
+export function ValidResult({ customerLabel, response, isRepeatedTap }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { entitlements, ticketEntitlementId } = response;
   const [selectedKind, setSelectedKind] = useState(getInitialKind(entitlements));
   // Fixed at the lookup: redeeming the last use is a success, and must not raise this warning.
   const [hadNothingToRedeem] = useState(!entitlements.some(isRedeemable));
-  const areCardsGuarded = useAreCardsGuarded(entitlements);
   const hasEntitlements = entitlements.length > 0;
   const visibleEntitlements = entitlements.filter(({ kind }) => kind === selectedKind);
 
   function selectEntitlement(entitlementId: string) {
+    if (isRepeatedTap()) {
+      return;
+    }
     hideToast();
     dispatch(openConfirmation(entitlementId));
   }
@@ -84,7 +85,6 @@ export function ValidResult({ customerLabel, response }: Props) {
         <EntitlementCard
           entitlement={entitlement}
           isScannedTicket={entitlement.id === ticketEntitlementId}
-          isGuarded={areCardsGuarded}
           onPress={() => selectEntitlement(entitlement.id)}
         />
       )}

@@ -2,13 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { SAMPLE_CODES } from '../../../dev/sampleCodes';
-import {
-  advanceTime,
-  pressButton,
-  runAction,
-  selectService,
-  selectTab,
-} from '../../support/actions';
+import { pressButton, runAction, selectTab } from '../../support/actions';
 import { createApiWithLastRedemption } from '../../support/factories';
 import { renderConfirmSheet, renderScanResult } from '../../support/renderApp';
 
@@ -34,7 +28,7 @@ test('shows no balance for unlimited uses', async () => {
   await renderScanResult();
   await selectTab('Subscriptions');
 
-  await selectService('Wash Club');
+  await pressButton('Wash Club');
 
   expect(screen.getByText('No limit on uses this period.')).toBeOnTheScreen();
   expect(screen.queryByText('Remaining now')).not.toBeOnTheScreen();
@@ -87,7 +81,7 @@ describe('success', () => {
   test('uses a new id for a deliberate second redemption', async () => {
     const { api } = await renderConfirmSheet();
     await pressButton('Confirm');
-    await selectService('Premium car wash');
+    await pressButton('Premium car wash');
 
     await pressButton('Confirm');
 
@@ -96,7 +90,7 @@ describe('success', () => {
 
   test("stays Valid after a ticket's last use", async () => {
     await renderScanResult(SAMPLE_CODES.ticket);
-    await selectService('Express wash');
+    await pressButton('Express wash');
 
     await pressButton('Confirm');
 
@@ -105,31 +99,10 @@ describe('success', () => {
   });
 });
 
-describe('repeated taps at one position', () => {
-  test('do not open the card behind Confirm after a redemption', async () => {
-    await renderConfirmSheet();
-    await pressButton('Confirm');
-    await advanceTime(600);
-
-    await pressButton('Vacuum, 10 minutes');
-
-    expect(screen.queryByText('Confirm redemption')).not.toBeOnTheScreen();
-  });
-
-  test('do not confirm a sheet that has just opened', async () => {
-    const { api } = await renderScanResult();
-    await pressButton('Premium car wash');
-
-    await pressButton('Confirm');
-
-    expect(api.countRequests('POST /redemptions')).toBe(0);
-  });
-});
-
 describe('rejection', () => {
   beforeEach(async () => {
     const { api } = await renderScanResult(SAMPLE_CODES.lastUse);
-    await selectService('Premium car wash');
+    await pressButton('Premium car wash');
     api.backend.redeemEntitlement({ id: 'other-device', entitlementId: 'last-wash' });
     await pressButton('Confirm');
   });

@@ -7,7 +7,6 @@ import {
   reconnectNetwork,
   runAction,
   scanCode,
-  selectService,
   selectTab,
 } from '../../support/actions';
 import { renderConfirmSheet, renderScanResult } from '../../support/renderApp';
@@ -41,7 +40,7 @@ describe('when the server commits and the response is lost', () => {
   test('charges once after Cancel and a second Confirm', async () => {
     const { api } = await renderAfterFault('dropNextResponse');
     await pressButton('Cancel');
-    await selectService('Premium car wash');
+    await pressButton('Premium car wash');
 
     await pressButton('Confirm');
 
@@ -65,7 +64,7 @@ describe('when the server commits and the response is lost', () => {
     await leaveScanResult();
     api.failNextRequest('GET /redemptions/{id}');
     await scanCode(SAMPLE_CODES.account);
-    await selectService('Premium car wash');
+    await pressButton('Premium car wash');
 
     await pressButton('Confirm');
 
@@ -93,7 +92,7 @@ describe('when the server commits and the response is lost', () => {
 
   test("stays Valid on reconnection when it was a ticket's last use", async () => {
     const { api } = await renderScanResult(SAMPLE_CODES.ticket);
-    await selectService('Express wash');
+    await pressButton('Express wash');
     api.dropNextResponse('POST /redemptions');
     await pressButton('Confirm');
 
@@ -200,7 +199,7 @@ test.each([
   api.replaceNextResponse('POST /redemptions', response);
   await pressButton('Confirm');
   await pressButton('Cancel');
-  await selectService('Premium car wash');
+  await pressButton('Premium car wash');
 
   await pressButton('Confirm');
 

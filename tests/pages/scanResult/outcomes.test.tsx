@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { FakeApi } from '../../../dev/fakeApi/FakeApi';
 import { SAMPLE_CODES } from '../../../dev/sampleCodes';
-import { pressButton, selectService, selectTab } from '../../support/actions';
+import { pressButton, selectTab } from '../../support/actions';
 import { createApiWithEntitlement, createApiWithLastRedemption } from '../../support/factories';
 import { renderScanResult } from '../../support/renderApp';
 
@@ -165,7 +165,7 @@ test.each(['Scan next', 'Back'])(
   'holds no customer data after leaving with %s',
   async (buttonName) => {
     const { store } = await renderScanResult(SAMPLE_CODES.account);
-    await selectService('Premium car wash');
+    await pressButton('Premium car wash');
     await pressButton('Confirm');
 
     await pressButton(buttonName);

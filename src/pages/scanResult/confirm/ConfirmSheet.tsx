@@ -17,26 +17,33 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { submitRedemption } from '../../../redux/redemptionThunks';
 import { useBreakpoints } from '../../../theme/layout';
 import { spacing } from '../../../theme/metrics';
-import { useIsConfirmGuarded } from '../tapGuards';
 import { useEntitlementText } from '../useEntitlementText';
 import { BalancePreview } from './BalancePreview';
 import { FailureNotice } from './FailureNotice';
 import { RepeatWarning } from './RepeatWarning';
 
-type Props = { confirmation: Confirmation; entitlement: Entitlement; customerLabel: string };
+type Props = {
+  confirmation: Confirmation;
+  entitlement: Entitlement;
+  customerLabel: string;
+  isRepeatedTap: () => boolean;
+};
 
-export function ConfirmSheet({ confirmation, entitlement, customerLabel }: Props) {
+export function ConfirmSheet({ confirmation, entitlement, customerLabel, isRepeatedTap }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isNarrow, isShort, hasLargeText } = useBreakpoints();
   const { formatName, formatBalance } = useEntitlementText();
-  const isConfirmGuarded = useIsConfirmGuarded();
   const { failure, isResumed, isSubmitting } = confirmation;
   const canSubmit = failure === null || failure.kind === 'unconfirmed';
 
   const dismissSheet = () => dispatch(confirmationDismissed());
 
   async function confirmRedemption() {
+    // A repeated tap on Retry is safe, because it reuses the id.
+    if (!failure && isRepeatedTap()) {
+      return;
+    }
     const response = await dispatch(submitRedemption());
     if (response && getRedemptionStatus(response) === 'redeemed') {
       playHaptic('success');
@@ -62,7 +69,6 @@ export function ConfirmSheet({ confirmation, entitlement, customerLabel }: Props
           icon={failure ? Repeat : TickCircle}
           background={failure ? 'primaryButton' : 'success'}
           isBusy={isSubmitting}
-          isGuarded={isConfirmGuarded}
           onPress={confirmRedemption}
         />
       )}
