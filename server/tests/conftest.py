@@ -9,6 +9,8 @@ from sqlalchemy import event
 
 from dev.databases import create_temporary_database
 from dev.settings import DevSettings
+from tests.support.back_office import BackOfficeClient
+from tests.support.database_proxy import DatabaseProxy
 from tests.support.factory import Factory
 from tikra.database import open_database
 from tikra.main import build_app
@@ -82,14 +84,14 @@ async def other_factory(database, settings):
 
 @pytest.fixture
 def create_client(app):
-    def create(token=None, *, path_prefix="", ip_address="127.0.0.1"):
+    def build_client(token=None, *, path_prefix="", ip_address="127.0.0.1"):
         return AsyncClient(
             transport=ASGITransport(app, client=(ip_address, 50000)),
             base_url=BASE_URL + path_prefix,
             headers={"Authorization": f"Bearer {token}"} if token else {},
         )
 
-    return create
+    return build_client
 
 
 @pytest.fixture
@@ -123,3 +125,20 @@ def statements(database):
     yield executed
     for engine in engines:
         event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+async def administrator(factory):
+    return await factory.create_administrator(email="admin@example.com")
+
+
+@pytest.fixture
+async def back_office(create_client, factory, administrator):
+    """A back-office client, signed in as administrator."""
+    return await BackOfficeClient.sign_in(create_client, factory, administrator)
+
+
+@pytest.fixture
+async def proxy(settings):
+    async with DatabaseProxy(settings.database_url) as proxy:
+        yield proxy

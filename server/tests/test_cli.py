@@ -16,11 +16,11 @@ def run_command(settings):
     """Run a command in a thread, because it starts its own event loop."""
     runner = CliRunner(env={"DATABASE_URL": settings.database_url})
 
-    async def run(command_line):
+    async def invoke_cli(command_line):
         password_input = f"{NEW_PASSWORD}\n{NEW_PASSWORD}\n"
         return await to_thread.run_sync(runner.invoke, cli, command_line, password_input)
 
-    return run
+    return invoke_cli
 
 
 async def test_create_organisation_prints_id(factory, run_command):

@@ -14,6 +14,7 @@ from tikra.database import DATABASE_UNAVAILABLE_ERRORS, open_database
 from tikra.errors import TikraError
 from tikra.services import accounts, administrators, api_keys, organisations
 from tikra.services.audit import Actor, build_command_actor
+from tikra.services.passwords import hash_password
 from tikra.settings import DatabaseSettings, load_settings
 
 # Runs in one transaction, and returns the line to print.
@@ -63,7 +64,11 @@ def reset_administrator_password(email: TextOption) -> None:
         administrator = await administrators.get_administrator_by_email(session, email=data.email)
         actor = await _get_actor(session, administrator.organisation_id)
         await accounts.change_password(
-            session, actor=actor, account=administrator, password=data.password, now=now
+            session,
+            actor=actor,
+            account=administrator,
+            password_hash=await hash_password(data.password),
+            now=now,
         )
         return f"Changed the password of {administrator.login}."
 

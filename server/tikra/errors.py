@@ -23,6 +23,7 @@ class Violation(StrEnum):
     """Identifies the rule that an input breaks, so that the back office can translate it."""
 
     CODE_TAKEN = auto()
+    CODE_REVOKED = auto()
     LOGIN_TAKEN = auto()
     NAME_TAKEN = auto()
     EXTERNAL_ID_TAKEN = auto()

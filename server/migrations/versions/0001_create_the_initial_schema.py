@@ -309,6 +309,7 @@ def upgrade() -> None:
         sa.Column("valid_from", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("valid_until", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("issued_valid_until", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("timezone", sqlmodel.AutoString(), nullable=False),
         sa.Column("total_uses", sa.Integer(), nullable=True),
         sa.Column("used_count", sa.Integer(), nullable=False),
         sa.Column("exhausted_at", sqlmodel.UTCDateTime(), nullable=True),

@@ -1,21 +1,15 @@
-import re
-from uuid import uuid4
-
 import pytest
 
 from tests.support.back_office import BackOfficeClient
 from tests.support.back_office_routes import POST_ROUTES, PROTECTED_ROUTES, create_path_rows
+from tests.support.requests import fill_path_parameters
 from tikra.services.tokens import TokenKind
 
 ROUTES_WITH_ID = [route for route in PROTECTED_ROUTES if "{" in route.path]
 
 
-def build_path(route):
-    return re.sub(r"\{\w+\}", str(uuid4()), route.path)
-
-
 async def get_redirect_path(client, route):
-    response = await client.http_client.request(route.method, build_path(route))
+    response = await client.http_client.request(route.method, fill_path_parameters(route.path))
     return response.next_request.url.path
 
 
@@ -23,12 +17,12 @@ async def get_redirect_path(client, route):
 def create_token_client(create_client):
     """Create a client that sends token both as a bearer token and as the session cookie."""
 
-    def create(token):
+    def build_client(token):
         client = BackOfficeClient(create_client(token, path_prefix="/back-office"))
         client.set_session_cookie(token)
         return client
 
-    return create
+    return build_client
 
 
 def test_routes_are_discovered():
@@ -66,7 +60,7 @@ async def test_back_office_token_of_operator_session_is_refused(create_token_cli
 
 @pytest.mark.parametrize("route", POST_ROUTES, ids=str)
 async def test_route_refuses_post_without_csrf_token(back_office, route):
-    response = await back_office.post(build_path(route), {"nonce": "1"})
+    response = await back_office.post(fill_path_parameters(route.path), {"nonce": "1"})
 
     assert response.status_code == 403
 

@@ -5,7 +5,7 @@ async def get_integration_status(create_client, secret):
     return (await create_client(secret).get("/integration/v1/sites")).status_code
 
 
-async def test_displayed_key_opens_integration_api(back_office, create_client):
+async def test_displayed_key_authenticates_requests(back_office, create_client):
     response = await back_office.submit_form("/api-keys/new", name="Web shop")
 
     [secret] = get_texts(response, "#secret")

@@ -1,6 +1,6 @@
 from datetime import date
 
-from tests.support.back_office import get_field_errors, get_texts
+from tests.support.back_office import get_field_errors, get_notices, get_texts
 from tests.support.requests import look_up_code
 from tikra.models import CustomerCode
 
@@ -79,3 +79,23 @@ async def test_refused_replacement_leaves_old_code_valid(back_office, client, fa
 
     assert get_field_errors(response) == {"code": "This code is already in use."}
     assert (await look_up_code(client, code.code))["outcome"] == "VALID"
+
+
+async def test_revoked_code_cannot_be_replaced(back_office, factory):
+    code = await factory.revoke_code(await factory.create_account_code())
+
+    response = await back_office.submit_form(f"/codes/{code.id}/replace")
+
+    assert "This code has already been revoked or replaced." in get_notices(response)
+    assert len(await factory.list_rows(CustomerCode)) == 1
+
+
+async def test_code_with_past_expiry_is_refused(back_office, factory):
+    path = f"/customers/{(await factory.create_customer()).id}/codes/new"
+
+    response = await back_office.submit_form(path, kind="account", expires_at="2020-01-01")
+
+    assert get_field_errors(response) == {
+        "expires_at": "This date is too early. Choose a later one."
+    }
+    assert await factory.list_rows(CustomerCode) == []

@@ -17,13 +17,13 @@ from tikra.models import Entitlement
 async def add_service(back_office, factory):
     customer, preset = await factory.create_customer(), await factory.create_preset()
 
-    async def submit(**fields):
+    async def submit_purchase(**fields):
         defaults = {"preset_id": preset.id, "valid_from": "2099-01-01"}
         return await back_office.submit_form(
             f"/customers/{customer.id}/entitlements/new", **defaults | fields
         )
 
-    return submit
+    return submit_purchase
 
 
 async def test_added_service_takes_presets_values(add_service):
@@ -116,3 +116,34 @@ async def test_resumed_entitlement_is_redeemable(back_office, client, factory):
     await back_office.submit_form(f"/entitlements/{entitlement.id}/resume")
 
     assert (await post_redemption(client, entitlement)).json()["result"] == "ok"
+
+
+async def test_service_that_has_already_ended_is_refused(add_service):
+    response = await add_service(valid_from="2020-01-01")
+
+    assert get_field_errors(response) == {
+        "valid_until": "This date is too early. Choose a later one."
+    }
+
+
+async def test_extension_to_past_date_changes_nothing(back_office, factory):
+    entitlement = await factory.create_entitlement(valid_from=date(2020, 1, 1))
+
+    response = await back_office.submit_form(
+        f"/entitlements/{entitlement.id}/extend", valid_until="2020-12-31"
+    )
+
+    assert get_field_errors(response) == {
+        "valid_until": "This date is too early. Choose a later one."
+    }
+    assert (await factory.reload_row(entitlement)).valid_until == entitlement.valid_until
+
+
+async def test_reversal_page_warns_that_entitlement_has_expired(back_office, factory):
+    entitlement = await factory.create_entitlement(valid_from=date(2020, 1, 1))
+    redemption = await factory.create_redemption(entitlement)
+    await factory.update_entitlement(entitlement, valid_until=date(2020, 2, 1))
+
+    [notice] = get_notices(await back_office.get(f"/redemptions/{redemption.id}/reverse"))
+
+    assert notice.startswith("This service has expired.")

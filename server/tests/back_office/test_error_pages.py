@@ -1,3 +1,4 @@
+import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
@@ -7,9 +8,12 @@ from sqlalchemy import exc
 from tests.support.back_office import get_heading
 from tikra.back_office.app import MAX_BODY_BYTES
 from tikra.services import sites
+from tikra.web import middleware
 
 
-@pytest.mark.parametrize("path", ["/missing", "/customers/123", "/sites?page=0", "/static/x.css"])
+@pytest.mark.parametrize(
+    "path", ["/missing", "/customers/123", "/sites?page=0", "/sites?page=2", "/static/x.css"]
+)
 async def test_malformed_address_gets_not_found_page(back_office, path):
     response = await back_office.get(path)
 
@@ -54,3 +58,15 @@ async def test_error_page_is_in_administrators_language(back_office):
     await back_office.submit_form("/account/language?locale=lt")
 
     assert get_heading(await back_office.get("/missing")) == "Puslapis nerastas"
+
+
+async def test_hung_query_gets_unavailable_page(back_office, monkeypatch):
+    async def wait_forever(*_arguments, **_keywords):
+        await asyncio.Event().wait()
+
+    monkeypatch.setattr(sites, "list_sites", wait_forever)
+    monkeypatch.setattr(middleware, "REQUEST_TIMEOUT_SECONDS", 0.5)
+
+    response = await back_office.get("/sites")
+
+    assert (response.status_code, get_heading(response)) == (503, "Tikra is unavailable right now")

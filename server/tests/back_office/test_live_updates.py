@@ -9,7 +9,6 @@ from websockets.asyncio.client import connect
 from websockets.frames import CloseCode
 
 from dev.server_process import run_server_process
-from tests.support.database_proxy import DatabaseProxy
 from tests.support.requests import post_redemption
 from tikra.services.redemption_events import publish_redemption_event
 from tikra.services.tokens import TokenKind
@@ -127,11 +126,6 @@ async def test_socket_refuses_other_origin(server, session_cookie, origin):
 
 
 class TestDatabaseOutage:
-    @pytest.fixture
-    async def proxy(self, settings):
-        async with DatabaseProxy(settings.database_url) as proxy:
-            yield proxy
-
     @pytest.fixture
     async def server(self, settings, proxy, tmp_path):
         """Start and stop in a thread, because the proxy needs this event loop meanwhile."""

@@ -1,16 +1,12 @@
 from collections import Counter
-from datetime import datetime
 
 import pytest
 
-from tests.support.back_office import get_table_rows, get_texts, parse_csv
+from tests.support.back_office import get_link, get_table_rows, get_texts, parse_csv
+from tests.support.entitlements import parse_local_time
 
 TODAY = {"first_day": "2027-01-09", "last_day": "2027-01-09"}
 EXPECTED_TOTALS = {"Redeemed": 3, "Rejected": 2, "Reversed": 1}
-
-
-def parse_local_time(text):
-    return datetime.fromisoformat(f"{text}+02:00")
 
 
 @pytest.fixture(autouse=True)
@@ -76,3 +72,11 @@ async def test_new_organisation_sees_remaining_setup_steps(back_office):
     response = await back_office.get("/")
 
     assert get_texts(response, ".setup-steps .cell-note") == ["Done", "Done", "Step 3", "Step 4"]
+
+
+async def test_site_total_links_to_the_rows_that_it_counts(back_office, factory):
+    await factory.create_redemption()
+    await factory.reverse_redemption(await factory.create_redemption())
+    link = get_link(await back_office.get("/"), "Vilnius Central 1")
+
+    assert len(get_table_rows(await back_office.get(link))) == 1

@@ -8,13 +8,13 @@ from tikra.services.sign_in import MAX_FAILURE_COUNT
 
 @pytest.fixture
 def sign_in(anonymous_back_office, administrator):
-    async def submit(path="/sign-in", login=administrator.login, password=PASSWORD):
+    async def submit_credentials(path="/sign-in", login=administrator.login, password=PASSWORD):
         fields = await anonymous_back_office.get_hidden_fields("/sign-in")
         return await anonymous_back_office.post(
             path, fields | {"login": login, "password": password}
         )
 
-    return submit
+    return submit_credentials
 
 
 async def test_sign_in_opens_overview(sign_in):
@@ -35,10 +35,15 @@ async def test_session_cookie_is_http_only_same_site_and_secure(sign_in):
     assert {"HttpOnly", "SameSite=lax", "Secure", "Path=/back-office"} <= set(attributes)
 
 
-async def test_wrong_password_is_refused_and_keeps_email(sign_in):
+async def test_wrong_password_is_refused(sign_in):
     response = await sign_in(password="wrong-password")
 
     assert get_notices(response) == ["Wrong email or password."]
+
+
+async def test_refused_sign_in_keeps_email(sign_in):
+    response = await sign_in(password="wrong-password")
+
     assert get_field_value(response, "login") == "admin@example.com"
 
 
@@ -101,7 +106,7 @@ async def test_language_chosen_at_sign_in_is_kept(sign_in):
     assert get_heading(await sign_in("/sign-in?locale=lt")) == "Šiandien"
 
 
-async def test_cookie_is_useless_after_sign_out(back_office):
+async def test_sign_out_invalidates_cookie(back_office):
     token = back_office.http_client.cookies["tikra_session"]
     await back_office.submit_form("/sign-out")
     back_office.set_session_cookie(token)

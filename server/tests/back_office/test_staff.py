@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.support.back_office import (
@@ -7,6 +9,7 @@ from tests.support.back_office import (
     get_table_rows,
 )
 from tests.support.requests import get_error, post_sign_in
+from tikra.models import Administrator
 from tikra.services.administrators import set_administrator_active
 
 PASSWORD = "a-new-password"
@@ -85,26 +88,40 @@ async def test_added_administrator_is_listed(back_office):
 
 
 async def test_disabled_administrator_is_signed_out(back_office, create_client, factory):
-    colleague = await factory.create_administrator()
-    colleague_client = await BackOfficeClient.sign_in(create_client, factory, colleague)
+    other_administrator = await factory.create_administrator()
+    other_client = await BackOfficeClient.sign_in(create_client, factory, other_administrator)
 
-    await back_office.submit_form(f"/staff/administrators/{colleague.id}/disable")
+    await back_office.submit_form(f"/staff/administrators/{other_administrator.id}/disable")
 
-    assert (await colleague_client.get("/")).url.path == "/back-office/sign-in"
+    assert (await other_client.get("/")).url.path == "/back-office/sign-in"
 
 
 async def test_administrator_can_be_enabled_again(back_office, factory):
-    colleague = await factory.create_administrator()
+    other_administrator = await factory.create_administrator()
     await factory.call_as_actor(
-        set_administrator_active, administrator_id=colleague.id, active=False
+        set_administrator_active, administrator_id=other_administrator.id, active=False
     )
 
-    await back_office.submit_form(f"/staff/administrators/{colleague.id}/enable")
+    await back_office.submit_form(f"/staff/administrators/{other_administrator.id}/enable")
 
-    assert (await factory.reload_row(colleague)).active
+    assert (await factory.reload_row(other_administrator)).active
 
 
 async def test_last_administrator_cannot_be_disabled(back_office, administrator):
     response = await back_office.submit_form(f"/staff/administrators/{administrator.id}/disable")
 
     assert get_notices(response) == ["The last active administrator cannot be disabled."]
+
+
+async def test_concurrent_requests_cannot_disable_both_administrators(administrator, factory):
+    administrators = [administrator, await factory.create_administrator()]
+
+    await asyncio.gather(
+        *(
+            factory.call_as_actor(set_administrator_active, administrator_id=row.id, active=False)
+            for row in administrators
+        ),
+        return_exceptions=True,
+    )
+
+    assert {row.active for row in await factory.list_rows(Administrator)} == {True, False}

@@ -85,14 +85,14 @@ async def test_list_omits_batches_of_other_organisation(back_office, other_facto
     assert get_texts(response, ".empty-state-title") == ["No tickets yet"]
 
 
-async def test_list_shows_note_as_text_and_used_count(back_office, factory):
-    batch = await issue_batch(factory, note="<b>Fair</b>")
+async def test_list_describes_batch(back_office, factory):
+    batch = await issue_batch(factory, note="Fair")
     ticket, *_ = await list_valid_tickets(factory, batch)
     await factory.create_redemption(ticket.entitlement)
 
     [row] = get_table_rows(await back_office.get("/tickets"))
 
-    assert row[:3] == ["Batch 1 <b>Fair</b>", "Premium car wash", "1 of 3"]
+    assert row[:3] == ["Batch 1 Fair", "Premium car wash", "1 of 3"]
 
 
 async def test_list_shows_status_of_each_batch(back_office, factory):
@@ -138,3 +138,11 @@ async def test_revoking_leaves_nothing_to_print(back_office, factory):
 
     assert get_notices(response) == ["Batch 1 revoked."]
     assert get_texts(response, ".empty-state-title") == ["Nothing to print"]
+
+
+async def test_note_is_displayed_as_text(back_office, factory):
+    await issue_batch(factory, note="<b>Fair</b>")
+
+    [row] = get_table_rows(await back_office.get("/tickets"))
+
+    assert row[0] == "Batch 1 <b>Fair</b>"

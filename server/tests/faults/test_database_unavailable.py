@@ -3,7 +3,6 @@ from contextlib import AsyncExitStack
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
-from tests.support.database_proxy import DatabaseProxy
 from tests.support.requests import get_error, post_redemption
 from tikra.database import WRITE_POOL_SIZE, open_database
 from tikra.main import build_app
@@ -16,12 +15,6 @@ UNAVAILABLE = (503, "SERVICE_UNAVAILABLE")
 @pytest.fixture
 async def entitlement(factory):
     return await factory.create_entitlement()
-
-
-@pytest.fixture
-async def proxy(settings):
-    async with DatabaseProxy(settings.database_url) as proxy:
-        yield proxy
 
 
 @pytest.fixture

@@ -121,9 +121,7 @@ class RedemptionMachine(RuleBasedStateMachine):
     def check_counters_equal_charges(self):
         for entitlement in self.issued_entitlements:
             balance = run_on_event_loop(
-                self.factory.call_service(
-                    get_balance, entitlement=entitlement, timezone=TIMEZONE, now=self.now
-                )
+                self.factory.call_service(get_balance, entitlement=entitlement, now=self.now)
             )
             assert balance.entitlement.used_count == len(self.list_charges(entitlement))
             assert balance.remaining_uses == self.get_expected_remaining_uses(entitlement)

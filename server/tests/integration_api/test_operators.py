@@ -2,6 +2,8 @@ import pytest
 
 from tests.support.requests import get_error, post_sign_in
 from tikra.models import AuditEvent
+from tikra.services import operators
+from tikra.services.passwords import hash_password
 
 
 @pytest.fixture
@@ -63,3 +65,19 @@ async def test_update_audits_old_and_new_values(integration_client, factory):
 
     event = (await factory.list_rows(AuditEvent))[-1]
     assert event.details == {"active": {"from": True, "to": False}}
+
+
+async def test_password_is_hashed_without_database_connection(
+    integration_client, database, operator_body, monkeypatch
+):
+    connection_counts = []
+
+    async def record_connection_count(password):
+        connection_counts.append(database.write_engine.pool.checkedout())
+        return await hash_password(password)
+
+    monkeypatch.setattr(operators, "hash_password", record_connection_count)
+
+    await integration_client.post("/operators", json=operator_body)
+
+    assert connection_counts == [0]

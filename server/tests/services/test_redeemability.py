@@ -5,13 +5,12 @@ from tests.support.entitlements import (
     build_subscription,
     parse_local_time,
 )
-from tests.support.factory import TIMEZONE
 from tikra.services.periods import get_current_period
 from tikra.services.redeemability import get_rejection_code
 
 
 def get_rejection_code_at(entitlement, now):
-    period = get_current_period(entitlement, now=now, timezone=TIMEZONE)
+    period = get_current_period(entitlement, now=now)
     return get_rejection_code(entitlement, period=period, has_used_ticket=False, now=now)
 
 

@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
-from tests.support.database_proxy import DatabaseProxy
 from tikra.main import build_app
 from tikra.services import redemption_listener
 from tikra.services.redemption_events import publish_redemption_event
@@ -20,12 +19,6 @@ async def wait_until(predicate):
             return
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
     pytest.fail(f"predicate was still false after {TIMEOUT_SECONDS} s")
-
-
-@pytest.fixture
-async def proxy(settings):
-    async with DatabaseProxy(settings.database_url) as proxy:
-        yield proxy
 
 
 @pytest.fixture

@@ -59,7 +59,6 @@ async def test_ticket_expires_at_same_instant_as_in_lookup(
         lookup.look_up_code,
         organisation_id=factory.organisation.id,
         text=ticket.code.code,
-        timezone=factory.organisation.timezone,
         now=now,
     )
 
@@ -67,7 +66,7 @@ async def test_ticket_expires_at_same_instant_as_in_lookup(
     assert await get_status_counts(factory, batch, now=now) == {expected_status: 1}
 
 
-async def test_valid_tickets_exclude_used_and_revoked_and_keep_their_numbers(factory):
+async def test_valid_tickets_exclude_used_and_revoked(factory):
     batch = await issue_batch(factory, ticket_count=4)
     first, _, third, _ = await list_valid_tickets(factory, batch)
     await factory.create_redemption(first.entitlement)
@@ -96,3 +95,12 @@ async def test_batch_page_counts_each_batch_separately_newest_first(factory):
     )
 
     assert [usage.valid_count for usage in page.items] == [5, 2]
+
+
+async def test_ticket_with_suspended_entitlement_counts_as_suspended(factory):
+    batch = await issue_batch(factory)
+    ticket, *_ = await list_valid_tickets(factory, batch)
+
+    await factory.update_entitlement(ticket.entitlement, status="suspended")
+
+    assert await get_status_counts(factory, batch) == {"unused": 2, "suspended": 1}

@@ -70,6 +70,7 @@ async def test_replay_runs_at_most_7_statements(client, factory, statements):
     original = await factory.create_redemption(entitlement)
     statements.clear()
 
-    await post_redemption(client, entitlement, original.id)
+    response = await post_redemption(client, entitlement, original.id)
 
+    assert response.json()["result"] == "ok"
     assert len(statements) <= 7

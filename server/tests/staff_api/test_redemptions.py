@@ -2,9 +2,11 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.entitlements import parse_local_time
 from tests.support.factory import get_now
 from tests.support.requests import look_up_code, post_redemption
 from tikra.models import Redemption
+from tikra.services.organisations import OrganisationInput, update_organisation
 
 
 async def test_redemption_returns_new_balance(client, factory):
@@ -94,6 +96,19 @@ async def test_redemption_in_new_period_stores_that_period(client, factory):
     stored = await factory.reload_row(subscription)
     assert stored.period_start <= get_now() < stored.period_end
     assert (stored.period_used, stored.used_count) == (1, 2)
+
+
+async def test_time_zone_change_does_not_start_period_early(factory):
+    subscription = await factory.create_subscription(
+        valid_from="2027-03-01", valid_until="2027-12-31", period_interval="month", period_uses=1
+    )
+    await factory.create_redemption(subscription, now=parse_local_time("2027-03-10"))
+    data = OrganisationInput(name="Wash", timezone="Europe/Warsaw")
+    factory.organisation = await factory.call_as_actor(update_organisation, data=data)
+
+    redemption = await factory.create_redemption(subscription, now=parse_local_time("2027-03-30"))
+
+    assert redemption.error_code == "EXHAUSTED"
 
 
 @pytest.mark.parametrize("other_entitlement_count", [0, 40])

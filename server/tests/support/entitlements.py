@@ -14,7 +14,7 @@ def parse_local_time(text):
     return datetime.fromisoformat(text).replace(tzinfo=ZoneInfo(TIMEZONE))
 
 
-def build_one_time_entitlement(**fields):
+def build_one_time_entitlement(timezone=TIMEZONE, **fields):
     defaults = {
         "external_id": "purchase-1",
         "customer_id": uuid4(),
@@ -25,7 +25,7 @@ def build_one_time_entitlement(**fields):
         "valid_until": "2027-12-15",
         "total_uses": 3,
     }
-    actor = build_command_actor(Organisation(timezone=TIMEZONE))
+    actor = build_command_actor(Organisation(timezone=timezone))
     return build_entitlement(actor=actor, data=EntitlementInput(**defaults | fields), now=get_now())
 
 

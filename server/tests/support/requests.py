@@ -1,5 +1,6 @@
-"""Staff API requests that many tests make."""
+"""Requests that many tests make."""
 
+import re
 from uuid import uuid4
 
 from tests.support.factory import PASSWORD
@@ -21,3 +22,7 @@ async def look_up_code(client, text):
 
 def get_error(response):
     return response.status_code, response.json()["errorCode"]
+
+
+def fill_path_parameters(path):
+    return re.sub(r"\{\w+\}", str(uuid4()), path)

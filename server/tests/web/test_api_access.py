@@ -1,11 +1,8 @@
 """Credentials and organisation boundaries, over every operation of both JSON APIs."""
 
-import re
-from uuid import UUID
-
 import pytest
 
-from tests.support.requests import get_error, post_redemption
+from tests.support.requests import fill_path_parameters, get_error, post_redemption
 from tikra.integration_api.app import create_integration_api
 from tikra.services.tokens import TokenKind
 from tikra.staff_api.app import create_staff_api
@@ -51,10 +48,6 @@ def list_operations(app):
     ]
 
 
-def fill_path(path):
-    return re.sub(r"\{\w+\}", str(UUID(int=0)), path)
-
-
 @pytest.fixture
 async def credentials(factory):
     administrator = await factory.create_administrator()
@@ -85,7 +78,7 @@ async def row_ids(factory, other_factory):
 @pytest.mark.parametrize(("method", "path"), list_operations(create_staff_api()))
 @pytest.mark.parametrize("kind", ["anonymous", "refresh_token", "back_office_token", "api_key"])
 async def test_staff_api_refuses_other_credentials(create_client, credentials, kind, method, path):
-    response = await create_client(credentials[kind]).request(method, fill_path(path))
+    response = await create_client(credentials[kind]).request(method, fill_path_parameters(path))
 
     assert get_error(response) == (401, "INVALID_TOKEN")
 
@@ -97,7 +90,7 @@ async def test_integration_api_refuses_other_credentials(
 ):
     client = create_client(credentials[kind], path_prefix="/integration/v1")
 
-    response = await client.request(method, fill_path(path))
+    response = await client.request(method, fill_path_parameters(path))
 
     assert get_error(response) == (401, "INVALID_TOKEN")
 

@@ -1,11 +1,10 @@
-import csv
 from collections import Counter
 from datetime import date, datetime, timedelta
 
 import pytest
 from bs4 import BeautifulSoup
 
-from tests.support.back_office import BackOfficeClient, get_table_rows, get_text, parse_html
+from tests.support.back_office import get_table_rows, get_text, parse_csv, parse_html
 from tests.support.factory import get_now
 from tests.support.summaries import create_recipient, update_administrator
 from tikra.services.daily_summaries import DueSummary
@@ -33,18 +32,13 @@ async def administrator(factory):
 
 
 @pytest.fixture
-async def back_office(create_client, factory, administrator):
-    return await BackOfficeClient.sign_in(create_client, factory, administrator)
-
-
-@pytest.fixture
 def receive_summary(administrator, mailbox, worker_settings):
-    async def receive():
+    async def receive_message():
         summary = DueSummary(administrator.id, SUMMARY_DATE)
         await deliver_summary(summary, settings=worker_settings, now=get_now())
         return await mailbox.wait_for_message()
 
-    return receive
+    return receive_message
 
 
 async def create_entitlement(factory, **fields):
@@ -82,7 +76,7 @@ def parse_totals(elements):
 
 
 def count_export_totals(response):
-    rows = list(csv.DictReader(response.content.decode("utf-8-sig").splitlines()))
+    rows = parse_csv(response)
     redeemed_rows = [row for row in rows if row["Status"] == "Redeemed"]
     totals = Counter(row["Status"] for row in rows)
     totals.update(row[column] for row in redeemed_rows for column in ("Site", "Service"))

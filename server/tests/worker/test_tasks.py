@@ -23,12 +23,12 @@ def run_scheduled_task(worker_settings):
     app = create_celery_app(worker_settings)
     app.conf.task_always_eager = True
 
-    async def run(entry_name):
+    async def run_entry(entry_name):
         task = app.tasks[BEAT_SCHEDULE[entry_name]["task"]]
         # A task starts an event loop, so it cannot run in the thread of the test's loop.
         await asyncio.to_thread(task)
 
-    return run
+    return run_entry
 
 
 async def test_hourly_task_sends_summary_to_each_recipient(
@@ -51,7 +51,7 @@ async def test_failed_send_is_retried(factory, mailbox, run_scheduled_task):
     assert mailbox.recipients == [administrator.login]
 
 
-async def test_next_hourly_task_sends_summary_whose_retries_ran_out(
+async def test_next_hourly_task_sends_summary_after_retries_are_exhausted(
     factory, mailbox, run_scheduled_task
 ):
     administrator = await create_recipient(factory)

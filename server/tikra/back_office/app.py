@@ -1,7 +1,7 @@
 from fastapi import Depends, FastAPI
 
 from tikra.back_office.dependencies import get_page_context
-from tikra.back_office.error_pages import add_error_pages
+from tikra.back_office.error_pages import add_error_pages, render_unavailable_page
 from tikra.back_office.routes import (
     account,
     administrators,
@@ -27,7 +27,7 @@ from tikra.back_office.static_files import STATIC_DIRECTORY, CachedStaticFiles
 from tikra.fonts import FONT_DIRECTORY
 from tikra.services.imports.limits import MAX_FILE_BYTES
 from tikra.services.redemption_listener import RedemptionListener
-from tikra.web.middleware import BodySizeLimitMiddleware
+from tikra.web.middleware import BodySizeLimitMiddleware, DeadlineMiddleware
 
 # The largest import file, and room for the multipart encoding.
 MAX_BODY_BYTES = MAX_FILE_BYTES + 1024 * 1024
@@ -56,6 +56,12 @@ def create_back_office(listener: RedemptionListener) -> FastAPI:
     app = FastAPI(openapi_url=None)
     app.state.redemption_listener = listener
     app.add_middleware(BodySizeLimitMiddleware, max_bytes=MAX_BODY_BYTES)
+    app.add_middleware(
+        DeadlineMiddleware,
+        build_response=render_unavailable_page,
+        # Uploading or confirming a large file can take longer than the deadline.
+        exempt_path_prefixes=(imports.IMPORTS_PATH,),
+    )
     app.add_middleware(SecurityHeadersMiddleware)
     add_error_pages(app)
     app.mount("/static", CachedStaticFiles(directory=STATIC_DIRECTORY))

@@ -33,6 +33,10 @@ def add_error_pages(app: FastAPI) -> None:
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
+def render_unavailable_page(request: Request) -> Response:
+    return _render_error_page(request, HTTPStatus.SERVICE_UNAVAILABLE)
+
+
 def _render_error_page(request: Request, status_code: int) -> Response:
     variables = {"status_code": int(status_code)}
     return render_page(
@@ -69,7 +73,7 @@ async def _handle_http_error(request: Request, error: HTTPException) -> Response
 
 async def _handle_database_error(request: Request, error: Exception) -> Response:
     logger.error("database_unavailable", error=str(error))
-    return _render_error_page(request, HTTPStatus.SERVICE_UNAVAILABLE)
+    return render_unavailable_page(request)
 
 
 async def _handle_unexpected_error(request: Request, _error: Exception) -> Response:

@@ -8,10 +8,10 @@ from fastapi import Request
 from fastapi.responses import RedirectResponse
 
 from tikra.back_office.cookies import Cookie, get_settings, set_cookie
+from tikra.services.tokens import SIGNING_ALGORITHM, load_signing_key
 
 FlashLevel = Literal["success", "info", "error"]
 
-_ALGORITHM = "HS256"
 _AUDIENCE = "flash"
 
 
@@ -27,7 +27,9 @@ def build_redirect(
     response = RedirectResponse(path, HTTPStatus.SEE_OTHER)
     if message is not None:
         claims = {"aud": _AUDIENCE, "message": message, "level": level}
-        token = jwt.encode(claims, _load_key(request), algorithm=_ALGORITHM)
+        token = jwt.encode(
+            claims, load_signing_key(get_settings(request).secret_key), algorithm=SIGNING_ALGORITHM
+        )
         set_cookie(request, response, Cookie.FLASH, token)
     return response
 
@@ -35,11 +37,12 @@ def build_redirect(
 def read_flash(request: Request) -> Flash | None:
     token = request.cookies.get(Cookie.FLASH, "")
     try:
-        claims = jwt.decode(token, _load_key(request), algorithms=[_ALGORITHM], audience=_AUDIENCE)
+        claims = jwt.decode(
+            token,
+            load_signing_key(get_settings(request).secret_key),
+            algorithms=[SIGNING_ALGORITHM],
+            audience=_AUDIENCE,
+        )
     except jwt.InvalidTokenError:
         return None
     return Flash(claims["message"], claims["level"])
-
-
-def _load_key(request: Request) -> jwt.Key:
-    return jwt.Key.load(get_settings(request).secret_key.get_secret_value(), _ALGORITHM)

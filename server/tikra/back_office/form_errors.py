@@ -37,6 +37,7 @@ _ERROR_TYPE_MESSAGES = {
 
 VIOLATION_MESSAGES = {
     Violation.CODE_TAKEN: _("This code is already in use."),
+    Violation.CODE_REVOKED: _("This code has already been revoked or replaced."),
     Violation.LOGIN_TAKEN: _("Another account already uses this."),
     Violation.NAME_TAKEN: _("Another service already has this name."),
     Violation.EXTERNAL_ID_TAKEN: _("This ID is already in use."),

@@ -37,7 +37,7 @@ async def get_customer(
     customer = await get_row(
         session, Customer, organisation_id=actor.organisation_id, row_id=customer_id
     )
-    balances = await list_balances(session, customer=customer, timezone=actor.timezone, now=now)
+    balances = await list_balances(session, customer=customer, now=now)
     code_states = await list_code_states(session, customer=customer, now=now)
     return CustomerDetailResponse(
         id=customer.id,

@@ -18,7 +18,7 @@ async def create_entitlement(
 ) -> PurchasedEntitlementResponse:
     """A repeated externalId returns the existing entitlement, or 409 if the values differ."""
     entitlement = await entitlements.create_entitlement(session, actor=actor, data=body, now=now)
-    balance = await get_balance(session, entitlement=entitlement, timezone=actor.timezone, now=now)
+    balance = await get_balance(session, entitlement=entitlement, now=now)
     await session.commit()
     return build_entitlement_response(balance)
 
@@ -34,6 +34,6 @@ async def update_entitlement(
     entitlement = await entitlements.update_entitlement(
         session, actor=actor, entitlement_id=entitlement_id, data=body, now=now
     )
-    balance = await get_balance(session, entitlement=entitlement, timezone=actor.timezone, now=now)
+    balance = await get_balance(session, entitlement=entitlement, now=now)
     await session.commit()
     return build_entitlement_response(balance)

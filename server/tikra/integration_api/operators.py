@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tikra.integration_api.dependencies import ApiKeyActor
 from tikra.integration_api.schemas import OperatorResponse
@@ -21,6 +22,7 @@ async def list_operators(actor: ApiKeyActor, session: DatabaseSession) -> list[O
 async def create_operator(
     body: OperatorInput, actor: ApiKeyActor, session: DatabaseSession, now: Now
 ) -> OperatorResponse:
+    await _release_connection(session)
     operator = await operators.create_operator(session, actor=actor, data=body, now=now)
     await session.commit()
     return OperatorResponse.model_validate(operator)
@@ -31,8 +33,14 @@ async def update_operator(
     operator_id: UUID, body: OperatorUpdate, actor: ApiKeyActor, session: DatabaseSession, now: Now
 ) -> OperatorResponse:
     """Disabling an operator or changing their password ends their sessions."""
+    await _release_connection(session)
     operator = await operators.update_operator(
         session, actor=actor, operator_id=operator_id, data=body, now=now
     )
     await session.commit()
     return OperatorResponse.model_validate(operator)
+
+
+async def _release_connection(session: AsyncSession) -> None:
+    """The services hash first. A burst that waited with connections would block redemptions."""
+    await session.close()

@@ -55,6 +55,8 @@ class Entitlement(OrganisationRow, table=True):
     valid_until: datetime
     # valid_until as purchased, so that a redelivered purchase still matches after an extension.
     issued_valid_until: datetime
+    # The organisation's time zone at issue. A later change must not move the period boundaries.
+    timezone: str
 
     total_uses: int | None = None
     # Successful, unreversed redemptions of either kind.

@@ -18,10 +18,10 @@ class PasswordChangeInput(InputModel):
 
 
 async def change_password(
-    session: AsyncSession, *, actor: Actor, account: Account, password: str, now: datetime
+    session: AsyncSession, *, actor: Actor, account: Account, password_hash: str, now: datetime
 ) -> None:
-    """Store password, which must be a validated NewPassword, and end the account's sessions."""
-    account.password_hash = await hash_password(password)
+    """Store password_hash and end the account's sessions."""
+    account.password_hash = password_hash
     await end_account_sessions(session, account=account, now=now)
     record_audit_event(
         session,
@@ -48,5 +48,9 @@ async def change_own_password(
             field="current_password",
         )
     await change_password(
-        session, actor=actor, account=account, password=data.new_password, now=now
+        session,
+        actor=actor,
+        account=account,
+        password_hash=await hash_password(data.new_password),
+        now=now,
     )

@@ -84,10 +84,9 @@ def build_balance(
     *,
     has_used_ticket: bool,
     last_redemption: LastRedemption | None,
-    timezone: str,
     now: datetime,
 ) -> Balance:
-    period = get_current_period(entitlement, now=now, timezone=timezone)
+    period = get_current_period(entitlement, now=now)
     return Balance(
         entitlement=entitlement,
         status=get_entitlement_status(entitlement, now=now),
@@ -100,35 +99,32 @@ def build_balance(
     )
 
 
-async def get_balance(
-    session: AsyncSession, *, entitlement: Entitlement, timezone: str, now: datetime
-) -> Balance:
+async def get_balance(session: AsyncSession, *, entitlement: Entitlement, now: datetime) -> Balance:
     parameters = {"entitlement_id": entitlement.id}
-    [balance] = await _load_balances(session, _SELECT_ONE_BALANCE, parameters, timezone, now)
+    [balance] = await _load_balances(session, _SELECT_ONE_BALANCE, parameters, now)
     return balance
 
 
 async def list_balances(
-    session: AsyncSession, *, customer: Customer, timezone: str, now: datetime
+    session: AsyncSession, *, customer: Customer, now: datetime
 ) -> list[Balance]:
     """Return all of the customer's balances: redeemable first, then earliest expiry first."""
     parameters = {"customer_id": customer.id}
-    return await _load_balances(session, _SELECT_CUSTOMER_BALANCES, parameters, timezone, now)
+    return await _load_balances(session, _SELECT_CUSTOMER_BALANCES, parameters, now)
 
 
 async def list_recent_balances(
-    session: AsyncSession, *, customer: Customer, timezone: str, now: datetime
+    session: AsyncSession, *, customer: Customer, now: datetime
 ) -> list[Balance]:
     """Like list_balances, without those that ended over ENDED_ENTITLEMENT_VISIBILITY ago."""
     parameters = {"customer_id": customer.id, "cutoff": now - ENDED_ENTITLEMENT_VISIBILITY}
-    return await _load_balances(session, _SELECT_RECENT_BALANCES, parameters, timezone, now)
+    return await _load_balances(session, _SELECT_RECENT_BALANCES, parameters, now)
 
 
 async def _load_balances(
     session: AsyncSession,
     statement: _BalanceSelect,
     parameters: Mapping[str, object],
-    timezone: str,
     now: datetime,
 ) -> list[Balance]:
     rows = await session.exec(statement, params=parameters)
@@ -141,7 +137,6 @@ async def _load_balances(
                 if redemption_id
                 else None
             ),
-            timezone=timezone,
             now=now,
         )
         for entitlement, has_used_ticket, redemption_id, redeemed_at, site_name, operator_id in rows

@@ -2,18 +2,19 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field, ValidationInfo, field_validator
-from pydantic_core import PydanticCustomError, PydanticKnownError
+from pydantic_core import PydanticKnownError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tikra.errors import ConflictError, Violation
 from tikra.models import AuditAction, CalendarUnit, Entitlement, EntitlementKind, ServicePreset
 from tikra.services.audit import Actor, apply_changes, record_audit_event
-from tikra.services.dates import CALENDAR_UNIT_DELTAS
-from tikra.services.entitlements import EntitlementInput, create_entitlement
+from tikra.services.dates import CALENDAR_UNIT_DELTAS, check_not_past
+from tikra.services.entitlements import SUBSCRIPTION_ONLY, EntitlementInput, insert_entitlement
 from tikra.services.input_fields import DateOrInstant, ExternalId, InputModel, Name, UseCount
 from tikra.services.organisations import lock_organisation
 from tikra.services.rows import get_row
@@ -26,7 +27,7 @@ class PresetInput(InputModel):
     name_lt: Name
     kind: EntitlementKind
     uses: UseCount | None = Field(default=None, validate_default=True)
-    period_interval: CalendarUnit | None = None
+    period_interval: Annotated[CalendarUnit | None, SUBSCRIPTION_ONLY] = None
     validity_count: int = Field(ge=1, le=MAX_VALIDITY_COUNT)
     validity_unit: CalendarUnit
 
@@ -35,13 +36,6 @@ class PresetInput(InputModel):
     def validate_uses(cls, value: int | None, info: ValidationInfo) -> int | None:
         if value is None and info.data.get("kind") is EntitlementKind.ONE_TIME:
             raise PydanticKnownError("missing")
-        return value
-
-    @field_validator("period_interval")
-    @classmethod
-    def validate_period_interval(cls, value: object, info: ValidationInfo) -> object:
-        if value is not None and info.data.get("kind") is EntitlementKind.ONE_TIME:
-            raise PydanticCustomError("not_applicable", "Value must be null for kind one_time")
         return value
 
 
@@ -103,13 +97,14 @@ async def issue_preset(
         valid_until=data.valid_until,
         uses=data.uses,
     )
-    entitlement = await create_entitlement(session, actor=actor, data=entitlement_input, now=now)
-    if entitlement.created_at != now:
+    entitlement = await insert_entitlement(session, actor=actor, data=entitlement_input, now=now)
+    if entitlement is None:
         raise ConflictError(
-            f"external_id {entitlement.external_id!r} already exists",
+            f"external_id {entitlement_input.external_id!r} already exists",
             violation=Violation.EXTERNAL_ID_TAKEN,
             field="external_id",
         )
+    check_not_past(entitlement.valid_until, field="valid_until", now=now)
     return entitlement
 
 

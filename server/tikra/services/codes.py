@@ -151,6 +151,9 @@ async def replace_code(
     )
     # Issuing first locks a ticket's entitlement before its code, in the order a redemption does.
     new_code = await issue_code(session, actor=actor, data=code_input, now=now)
+    await session.refresh(old_code, with_for_update=True)
+    if old_code.status is CodeStatus.REVOKED:
+        raise ConflictError(f"Code {code_id} is already revoked", violation=Violation.CODE_REVOKED)
     await revoke_code(session, actor=actor, code_id=code_id, now=now)
     return new_code
 

@@ -5,7 +5,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tikra.models import Administrator, Organisation, SummaryDelivery
@@ -14,6 +14,8 @@ from tikra.services.sessions import AdministratorContext
 
 # In the organisation's time zone. An undelivered summary stays due until that day ends.
 SUMMARY_DUE_TIME = time(7)
+# The claim stays open during a whole SMTP exchange, which can outlast the default timeout.
+_CLAIM_TIMEOUT = "10min"
 
 _SELECT_RECIPIENTS = (
     select(Administrator, Organisation)
@@ -53,5 +55,8 @@ async def claim_summary(
     row = (await session.exec(statement)).one_or_none()
     if row is None:
         return None
+    await session.exec(
+        select(func.set_config("idle_in_transaction_session_timeout", _CLAIM_TIMEOUT, True))
+    )
     delivery = await insert_if_absent(session, SummaryDelivery(created_at=now, **summary._asdict()))
     return None if delivery is None else AdministratorContext(*row)

@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
+from tikra.errors import InvalidInputError, Violation
 from tikra.models import CalendarUnit
 
 CALENDAR_UNIT_DELTAS = {
@@ -43,3 +44,13 @@ def resolve_end(value: date | datetime, timezone: str) -> datetime:
 def get_last_included_date(end: datetime, timezone: str) -> date:
     """Return the date to display for end. A range that ends at midnight excludes that date."""
     return get_local_date(end - datetime.resolution, timezone)
+
+
+def check_not_past(end: datetime | None, *, field: str, now: datetime) -> None:
+    """For a date typed into a form, where a past one is a mistake rather than history."""
+    if end is not None and end < now:
+        raise InvalidInputError(
+            f"{field} must not be in the past, got {end.isoformat()}",
+            violation=Violation.VALID_UNTIL_TOO_EARLY,
+            field=field,
+        )

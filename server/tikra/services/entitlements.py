@@ -1,10 +1,10 @@
 """Issuing and editing entitlements."""
 
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError, PydanticKnownError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -38,6 +38,15 @@ _PURCHASE_COLUMNS = (
 )
 
 
+def _validate_subscription_field(value: object, info: ValidationInfo) -> object:
+    if value is not None and info.data.get("kind") is EntitlementKind.ONE_TIME:
+        raise PydanticCustomError("not_applicable", "Value must be null for kind one_time")
+    return value
+
+
+SUBSCRIPTION_ONLY = AfterValidator(_validate_subscription_field)
+
+
 class EntitlementInput(InputModel):
     external_id: ExternalId
     customer_id: UUID
@@ -47,8 +56,8 @@ class EntitlementInput(InputModel):
     valid_from: DateOrInstant
     valid_until: DateOrInstant
     total_uses: UseCount | None = Field(default=None, validate_default=True)
-    period_uses: UseCount | None = None
-    period_interval: CalendarUnit | None = None
+    period_uses: Annotated[UseCount | None, SUBSCRIPTION_ONLY] = None
+    period_interval: Annotated[CalendarUnit | None, SUBSCRIPTION_ONLY] = None
 
     @field_validator("total_uses")
     @classmethod
@@ -57,13 +66,6 @@ class EntitlementInput(InputModel):
             raise PydanticKnownError("missing")
         if value is not None and info.data.get("kind") is EntitlementKind.SUBSCRIPTION:
             raise PydanticCustomError("not_applicable", "Value must be null for kind subscription")
-        return value
-
-    @field_validator("period_uses", "period_interval")
-    @classmethod
-    def validate_period_field(cls, value: object, info: ValidationInfo) -> object:
-        if value is not None and info.data.get("kind") is EntitlementKind.ONE_TIME:
-            raise PydanticCustomError("not_applicable", "Value must be null for kind one_time")
         return value
 
 
@@ -85,9 +87,10 @@ def build_entitlement(*, actor: Actor, data: EntitlementInput, now: datetime) ->
         valid_from=valid_from,
         valid_until=valid_until,
         issued_valid_until=valid_until,
+        timezone=actor.timezone,
         **data.model_dump(exclude={"valid_from", "valid_until"}),
     )
-    store_period(entitlement, get_period(entitlement, period_index=0, timezone=actor.timezone))
+    store_period(entitlement, get_period(entitlement, period_index=0))
     return entitlement
 
 
@@ -95,11 +98,20 @@ async def create_entitlement(
     session: AsyncSession, *, actor: Actor, data: EntitlementInput, now: datetime
 ) -> Entitlement:
     """Create an entitlement, or return the existing one if the same purchase is repeated."""
+    if entitlement := await insert_entitlement(session, actor=actor, data=data, now=now):
+        return entitlement
+    return await _get_repeated_purchase(session, build_entitlement(actor=actor, data=data, now=now))
+
+
+async def insert_entitlement(
+    session: AsyncSession, *, actor: Actor, data: EntitlementInput, now: datetime
+) -> Entitlement | None:
+    """Return the new entitlement, or None if data.external_id is taken."""
     await get_row(session, Customer, organisation_id=actor.organisation_id, row_id=data.customer_id)
     requested = build_entitlement(actor=actor, data=data, now=now)
     entitlement = await insert_if_absent(session, requested)
     if entitlement is None:
-        return await _get_repeated_purchase(session, requested)
+        return None
     record_audit_event(
         session,
         AuditAction.ENTITLEMENT_CREATED,
@@ -157,9 +169,7 @@ async def update_entitlement(
         values["valid_until"] = valid_until
 
     if changes := apply_changes(entitlement, values):
-        period = get_period(
-            entitlement, period_index=entitlement.period_index, timezone=actor.timezone
-        )
+        period = get_period(entitlement, period_index=entitlement.period_index)
         store_period(entitlement, period)
         record_audit_event(
             session,

@@ -47,7 +47,7 @@ _SELECT_CODE = (
 
 
 async def look_up_code(
-    session: AsyncSession, *, organisation_id: UUID, text: str, timezone: str, now: datetime
+    session: AsyncSession, *, organisation_id: UUID, text: str, now: datetime
 ) -> LookupResult:
     normalized_code = normalize_code(text)
     if not is_valid_code(normalized_code):
@@ -67,7 +67,7 @@ async def look_up_code(
     if status is CodeStatus.EXPIRED:
         return LookupResult(LookupOutcome.EXPIRED, code.kind, expires_at)
 
-    balances = await list_recent_balances(session, customer=customer, timezone=timezone, now=now)
+    balances = await list_recent_balances(session, customer=customer, now=now)
     # The sort is stable, so it only moves a ticket's own entitlement to the front.
     balances.sort(key=lambda balance: balance.entitlement.id != code.entitlement_id)
     return LookupResult(

@@ -41,11 +41,12 @@ class OperatorUpdate(InputModel):
 async def create_operator(
     session: AsyncSession, *, actor: Actor, data: OperatorInput, now: datetime
 ) -> Operator:
+    password_hash = await hash_password(data.password)
     await get_row(session, Site, organisation_id=actor.organisation_id, row_id=data.site_id)
     operator = Operator(
         organisation_id=actor.organisation_id,
         created_at=now,
-        password_hash=await hash_password(data.password),
+        password_hash=password_hash,
         **data.model_dump(exclude={"password"}),
     )
     await _save_operator(session, operator)
@@ -64,6 +65,7 @@ async def create_operator(
 async def update_operator(
     session: AsyncSession, *, actor: Actor, operator_id: UUID, data: OperatorUpdate, now: datetime
 ) -> Operator:
+    password_hash = await hash_password(data.password) if data.password else None
     operator = await get_row(
         session, Operator, organisation_id=actor.organisation_id, row_id=operator_id, lock=True
     )
@@ -80,9 +82,9 @@ async def update_operator(
             details=changes,
             now=now,
         )
-    if data.password is not None:
+    if password_hash is not None:
         await change_password(
-            session, actor=actor, account=operator, password=data.password, now=now
+            session, actor=actor, account=operator, password_hash=password_hash, now=now
         )
     if not operator.active:
         await end_account_sessions(session, account=operator, now=now)

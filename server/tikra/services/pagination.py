@@ -6,6 +6,8 @@ from typing import Generic, TypeVar
 
 from sqlalchemy import GenerativeSelect
 
+from tikra.errors import NotFoundError
+
 PAGE_SIZE = 25
 # OFFSET reads every skipped row, so rows beyond this page are reached through filters.
 MAX_PAGE_NUMBER = 200
@@ -28,6 +30,8 @@ def limit_to_page(statement: SelectT, page_number: int) -> SelectT:
 
 def build_page(items: Sequence[ItemT], page_number: int) -> Page[ItemT]:
     """Build a page from the result of a statement that went through limit_to_page."""
+    if page_number > 1 and not items:
+        raise NotFoundError(f"Page {page_number} does not exist")
     return Page(items=items[:PAGE_SIZE], number=page_number, has_next=len(items) > PAGE_SIZE)
 
 

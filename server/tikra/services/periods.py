@@ -23,18 +23,18 @@ class Period(NamedTuple):
     used_count: int
 
 
-def get_current_period(entitlement: Entitlement, *, now: datetime, timezone: str) -> Period:
+def get_current_period(entitlement: Entitlement, *, now: datetime) -> Period:
     """Return the period that contains now, or the nearest one outside the validity range."""
     # The stored period wins if it is later, because the clocks of two servers can differ.
-    period_index = max(_get_period_index(entitlement, now, timezone), entitlement.period_index)
-    return get_period(entitlement, period_index=period_index, timezone=timezone)
+    period_index = max(_get_period_index(entitlement, now), entitlement.period_index)
+    return get_period(entitlement, period_index=period_index)
 
 
-def get_period(entitlement: Entitlement, *, period_index: int, timezone: str) -> Period:
+def get_period(entitlement: Entitlement, *, period_index: int) -> Period:
     start, end = entitlement.valid_from, entitlement.valid_until
     if interval := entitlement.period_interval:
-        start = _add_periods(entitlement.valid_from, interval, period_index, timezone)
-        end = min(end, _add_periods(entitlement.valid_from, interval, period_index + 1, timezone))
+        start = _get_period_start(entitlement, interval, period_index)
+        end = min(end, _get_period_start(entitlement, interval, period_index + 1))
     used_count = entitlement.period_used if period_index == entitlement.period_index else 0
     return Period(period_index, start, end, used_count)
 
@@ -46,22 +46,24 @@ def store_period(entitlement: Entitlement, period: Period) -> None:
     entitlement.period_used = period.used_count
 
 
-def _get_period_index(entitlement: Entitlement, now: datetime, timezone: str) -> int:
+def _get_period_index(entitlement: Entitlement, now: datetime) -> int:
     valid_from, interval = entitlement.valid_from, entitlement.period_interval
     if interval is None or now <= valid_from:
         return 0
     instant = min(now, entitlement.valid_until - datetime.resolution)
     # The mean duration gives an estimate within one period, so start above it and step down.
     period_index = (instant - valid_from) // _MEAN_DURATIONS[interval] + 1
-    while _add_periods(valid_from, interval, period_index, timezone) > instant:
+    while _get_period_start(entitlement, interval, period_index) > instant:
         period_index -= 1
     return period_index
 
 
-def _add_periods(start: datetime, interval: CalendarUnit, count: int, timezone: str) -> datetime:
-    """Add count periods in one step, so that 31 January plus two months is 31 March."""
-    if count == 0:
+def _get_period_start(
+    entitlement: Entitlement, interval: CalendarUnit, period_index: int
+) -> datetime:
+    """Add all periods in one step, so that 31 January plus two months is 31 March."""
+    if period_index == 0:
         # Wall-clock arithmetic would move an instant in the repeated hour of a DST change.
-        return start
-    local_start = start.astimezone(ZoneInfo(timezone))
-    return (local_start + CALENDAR_UNIT_DELTAS[interval] * count).astimezone(UTC)
+        return entitlement.valid_from
+    local_start = entitlement.valid_from.astimezone(ZoneInfo(entitlement.timezone))
+    return (local_start + CALENDAR_UNIT_DELTAS[interval] * period_index).astimezone(UTC)

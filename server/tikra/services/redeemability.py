@@ -33,14 +33,16 @@ def get_rejection_code(
 
 def get_entitlement_status(entitlement: Entitlement, *, now: datetime) -> EntitlementStatus:
     """Return the stored status, or EXPIRED for an active entitlement whose validity has ended."""
-    if entitlement.kind is EntitlementKind.SUBSCRIPTION:
-        # The last period is half-open, so it excludes valid_until.
-        has_ended = now >= entitlement.valid_until
-    else:
-        has_ended = now > entitlement.valid_until
-    if has_ended and entitlement.status is EntitlementStatus.ACTIVE:
+    if entitlement.status is EntitlementStatus.ACTIVE and has_validity_ended(entitlement, now=now):
         return EntitlementStatus.EXPIRED
     return entitlement.status
+
+
+def has_validity_ended(entitlement: Entitlement, *, now: datetime) -> bool:
+    if entitlement.kind is EntitlementKind.SUBSCRIPTION:
+        # The last period is half-open, so it excludes valid_until.
+        return now >= entitlement.valid_until
+    return now > entitlement.valid_until
 
 
 def get_remaining_uses(entitlement: Entitlement, *, period: Period) -> int | None:

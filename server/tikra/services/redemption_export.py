@@ -5,12 +5,17 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import case, select, tuple_
+from sqlalchemy import case, select
 from sqlmodel import col
 
 from tikra.database import Database
 from tikra.models import Customer, Operator, Redemption, RedemptionStatus, RejectionCode, Site
-from tikra.services.redemption_history import NEWEST_FIRST, STATUS_CONDITIONS, RedemptionFilter
+from tikra.services.redemption_history import (
+    NEWEST_FIRST,
+    STATUS_CONDITIONS,
+    RedemptionFilter,
+    build_keyset_condition,
+)
 
 BATCH_SIZE = 500
 
@@ -64,5 +69,4 @@ async def iterate_export_batches(
         yield rows
         if len(rows) < batch_size:
             return
-        sort_key = tuple_(col(Redemption.created_at), col(Redemption.id))
-        statement = first_statement.where(sort_key < (rows[-1].created_at, rows[-1].id))
+        statement = first_statement.where(build_keyset_condition(rows[-1].created_at, rows[-1].id))

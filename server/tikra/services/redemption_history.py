@@ -79,6 +79,11 @@ class RedemptionFilter:
         return conditions
 
 
+def build_keyset_condition(created_at: datetime, redemption_id: UUID) -> ColumnElement[bool]:
+    """Match the rows that follow the given one in NEWEST_FIRST order."""
+    return tuple_(Redemption.created_at, Redemption.id) < (created_at, redemption_id)
+
+
 async def list_redemptions(
     session: AsyncSession,
     *,
@@ -89,8 +94,7 @@ async def list_redemptions(
     """Return up to limit records. after is the last redemption of the previous call."""
     statement = _SELECT_RECORDS.where(*filters.build_conditions()).limit(limit)
     if after is not None:
-        sort_key = tuple_(Redemption.created_at, Redemption.id)
-        statement = statement.where(sort_key < (after.created_at, after.id))
+        statement = statement.where(build_keyset_condition(after.created_at, after.id))
     return [RedemptionRecord(*row) for row in await session.exec(statement)]
 
 

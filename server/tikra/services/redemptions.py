@@ -40,7 +40,6 @@ async def redeem_entitlement(
     A repeated redemption_id charges nothing, and returns the stored attempt with the current
     balance.
     """
-    timezone = context.organisation.timezone
     # Every change to an entitlement's counters and tickets happens under this row lock.
     entitlement = await get_row(
         session,
@@ -49,13 +48,13 @@ async def redeem_entitlement(
         row_id=entitlement_id,
         lock=True,
     )
-    balance = await _get_balance_before_use(session, entitlement, timezone=timezone, now=now)
+    balance = await _get_balance_before_use(session, entitlement, now=now)
 
     attempt = _build_redemption(redemption_id, context=context, balance=balance, now=now)
     if await insert_if_absent(session, attempt) is None:
         return RedemptionOutcome(
             await _get_original_redemption(session, attempt),
-            await get_balance(session, entitlement=entitlement, timezone=timezone, now=now),
+            await get_balance(session, entitlement=entitlement, now=now),
         )
     if attempt.result is RedemptionResult.REJECTED:
         return RedemptionOutcome(attempt, balance)
@@ -68,22 +67,19 @@ async def redeem_entitlement(
         entitlement,
         has_used_ticket=used_ticket_count > 0,
         last_redemption=LastRedemption(attempt.id, now, context.site.name, attempt.operator_id),
-        timezone=timezone,
         now=now,
     )
     return RedemptionOutcome(attempt, new_balance)
 
 
 async def _get_balance_before_use(
-    session: AsyncSession, entitlement: Entitlement, *, timezone: str, now: datetime
+    session: AsyncSession, entitlement: Entitlement, *, now: datetime
 ) -> Balance:
     """Query tickets and history only for a rejection; a success depends on the row alone."""
-    balance = build_balance(
-        entitlement, has_used_ticket=False, last_redemption=None, timezone=timezone, now=now
-    )
+    balance = build_balance(entitlement, has_used_ticket=False, last_redemption=None, now=now)
     if balance.rejection_code is None:
         return balance
-    return await get_balance(session, entitlement=entitlement, timezone=timezone, now=now)
+    return await get_balance(session, entitlement=entitlement, now=now)
 
 
 def _build_redemption(

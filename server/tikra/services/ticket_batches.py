@@ -23,7 +23,7 @@ from tikra.services.bulk_insert import insert_rows
 from tikra.services.catalogue import build_entitlement_input
 from tikra.services.code_format import generate_code
 from tikra.services.codes import CodeInput, build_code
-from tikra.services.dates import get_local_date
+from tikra.services.dates import check_not_past, get_local_date
 from tikra.services.entitlements import build_entitlement
 from tikra.services.input_fields import DateOrInstant, InputModel, Name, UseCount
 from tikra.services.organisations import lock_organisation
@@ -57,12 +57,7 @@ async def issue_ticket_batch(
             violation=Violation.TICKET_NOT_ALLOWED,
             field="preset_id",
         )
-    if entitlement.valid_until < now:
-        raise InvalidInputError(
-            f"validUntil must not be in the past, got {entitlement.valid_until.isoformat()}",
-            violation=Violation.VALID_UNTIL_TOO_EARLY,
-            field="valid_until",
-        )
+    check_not_past(entitlement.valid_until, field="valid_until", now=now)
 
     batch = TicketBatch(
         organisation_id=actor.organisation_id,

@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlmodel import bindparam, case, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tikra.models import CodeStatus, CustomerCode, Entitlement, TicketBatch
+from tikra.models import CodeStatus, CustomerCode, Entitlement, EntitlementStatus, TicketBatch
 from tikra.services.pagination import Page, build_page, limit_to_page
 from tikra.services.rows import get_row
 
@@ -19,17 +19,19 @@ class TicketStatus(StrEnum):
     UNUSED = auto()
     PARTLY_USED = auto()
     USED = auto()
+    SUSPENDED = auto()
     EXPIRED = auto()
     REVOKED = auto()
 
 
-# A ticket with one of these statuses looks up as VALID.
+# A ticket with one of these statuses can be redeemed once its validity starts.
 VALID_STATUSES = (TicketStatus.UNUSED, TicketStatus.PARTLY_USED)
 
 # USED precedes REVOKED, so that a revoked batch still shows how many tickets were redeemed.
 _STATUS = case(
     (col(Entitlement.exhausted_at).is_not(None), TicketStatus.USED.value),
     (col(CustomerCode.status) == CodeStatus.REVOKED, TicketStatus.REVOKED.value),
+    (col(Entitlement.status) == EntitlementStatus.SUSPENDED, TicketStatus.SUSPENDED.value),
     (col(Entitlement.valid_until) < bindparam("now"), TicketStatus.EXPIRED.value),
     (col(Entitlement.used_count) > 0, TicketStatus.PARTLY_USED.value),
     else_=TicketStatus.UNUSED.value,

@@ -13,7 +13,7 @@ from tikra.errors import InvalidTokenError
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_LIFETIME = timedelta(days=14)
 
-_ALGORITHM = "HS256"
+SIGNING_ALGORITHM = "HS256"
 
 
 class TokenKind(StrEnum):
@@ -27,17 +27,19 @@ def encode_token(
 ) -> str:
     lifetime = ACCESS_TOKEN_LIFETIME if kind is TokenKind.ACCESS else SESSION_LIFETIME
     claims = {"aud": kind, "sub": str(auth_uid), "sid": str(session_id), "exp": now + lifetime}
-    return jwt.encode(claims, _load_key(secret_key), algorithm=_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), algorithm=SIGNING_ALGORITHM)
 
 
 def decode_session_id(token: str, *, kind: TokenKind, secret_key: SecretStr) -> UUID:
     try:
-        claims = jwt.decode(token, _load_key(secret_key), algorithms=[_ALGORITHM], audience=kind)
+        claims = jwt.decode(
+            token, load_signing_key(secret_key), algorithms=[SIGNING_ALGORITHM], audience=kind
+        )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError(f"The {kind} token is invalid or has expired") from error
     return UUID(claims["sid"])
 
 
 @cache
-def _load_key(secret_key: SecretStr) -> jwt.Key:
-    return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)

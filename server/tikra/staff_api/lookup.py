@@ -18,7 +18,6 @@ async def look_up_code(
         session,
         organisation_id=context.organisation.id,
         text=code,
-        timezone=context.organisation.timezone,
         now=now,
     )
     return LookupResponse(

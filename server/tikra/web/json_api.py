@@ -6,12 +6,14 @@ from fastapi import Depends, FastAPI
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tikra.errors import ErrorCode, InvalidTokenError
-from tikra.web.json_errors import add_json_error_handlers, declare_errors
+from tikra.web.json_errors import (
+    add_json_error_handlers,
+    build_unavailable_response,
+    declare_errors,
+)
 from tikra.web.middleware import BodySizeLimitMiddleware, DeadlineMiddleware
 
 MAX_JSON_BODY_BYTES = 64 * 1024
-# Just below the phone app's 10 s timeout.
-REQUEST_TIMEOUT_SECONDS = 9
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -41,6 +43,6 @@ def create_json_api(*, title: str) -> FastAPI:
         ),
     )
     app.add_middleware(BodySizeLimitMiddleware, max_bytes=MAX_JSON_BODY_BYTES)
-    app.add_middleware(DeadlineMiddleware, timeout_seconds=REQUEST_TIMEOUT_SECONDS)
+    app.add_middleware(DeadlineMiddleware, build_response=build_unavailable_response)
     add_json_error_handlers(app)
     return app

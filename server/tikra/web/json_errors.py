@@ -57,7 +57,14 @@ def add_json_error_handlers(app: FastAPI) -> None:
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
-def build_error_response(error_code: ErrorCode, message: str) -> JSONResponse:
+def build_unavailable_response(_request: Request) -> JSONResponse:
+    return _build_error_response(
+        ErrorCode.SERVICE_UNAVAILABLE,
+        "The server or its database is unavailable; retry the request",
+    )
+
+
+def _build_error_response(error_code: ErrorCode, message: str) -> JSONResponse:
     status = HTTP_STATUSES[error_code]
     body = ErrorResponse(error_code=error_code, message=message)
     headers = {"WWW-Authenticate": "Bearer"} if status is HTTPStatus.UNAUTHORIZED else None
@@ -65,7 +72,7 @@ def build_error_response(error_code: ErrorCode, message: str) -> JSONResponse:
 
 
 async def _handle_tikra_error(_request: Request, error: TikraError) -> JSONResponse:
-    return build_error_response(error.error_code, str(error))
+    return _build_error_response(error.error_code, str(error))
 
 
 async def _handle_validation_error(
@@ -73,7 +80,7 @@ async def _handle_validation_error(
 ) -> JSONResponse:
     """Name each invalid field. FastAPI's own handler would echo the input, passwords included."""
     problems = [f"{_format_location(detail['loc'])}: {detail['msg']}" for detail in error.errors()]
-    return build_error_response(ErrorCode.VALIDATION_ERROR, "; ".join(problems))
+    return _build_error_response(ErrorCode.VALIDATION_ERROR, "; ".join(problems))
 
 
 def _format_location(location: tuple[int | str, ...]) -> str:
@@ -82,18 +89,16 @@ def _format_location(location: tuple[int | str, ...]) -> str:
 
 
 async def _handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
-    response = build_error_response(_FRAMEWORK_ERROR_CODES[error.status_code], error.detail)
+    response = _build_error_response(_FRAMEWORK_ERROR_CODES[error.status_code], error.detail)
     response.headers.update(error.headers or {})
     return response
 
 
-async def _handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+async def _handle_database_error(request: Request, error: Exception) -> JSONResponse:
     logger.error("database_unavailable", error=str(error))
-    return build_error_response(
-        ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable or busy; retry the request"
-    )
+    return build_unavailable_response(request)
 
 
 async def _handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     """Starlette re-raises the exception afterwards, and uvicorn logs it."""
-    return build_error_response(ErrorCode.INTERNAL_ERROR, "An unexpected error occurred")
+    return _build_error_response(ErrorCode.INTERNAL_ERROR, "An unexpected error occurred")

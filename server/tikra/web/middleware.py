@@ -3,15 +3,18 @@
 import asyncio
 import secrets
 import time
+from collections.abc import Callable
 from http import HTTPStatus
 
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
+from starlette.requests import Request
+from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from tikra.errors import ErrorCode
-from tikra.web.json_errors import build_error_response
+# Just below the phone app's 10 s timeout.
+REQUEST_TIMEOUT_SECONDS = 9
 
 logger = structlog.get_logger()
 
@@ -85,18 +88,24 @@ class BodySizeLimitMiddleware:
 
 
 class DeadlineMiddleware:
-    """Answers 503 when the application takes longer than timeout_seconds.
+    """Sends build_response's result if the application has not responded in time.
 
     The application runs in its own task, because psycopg can take another 10 s to cancel a
     query on a database that has stopped responding.
     """
 
-    def __init__(self, app: ASGIApp, timeout_seconds: float) -> None:
+    def __init__(
+        self,
+        app: ASGIApp,
+        build_response: Callable[[Request], Response],
+        exempt_path_prefixes: tuple[str, ...] = (),
+    ) -> None:
         self.app = app
-        self.timeout_seconds = timeout_seconds
+        self.build_response = build_response
+        self.exempt_path_prefixes = exempt_path_prefixes
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        if scope["type"] != "http" or scope["path"].startswith(self.exempt_path_prefixes):
             await self.app(scope, receive, send)
             return
 
@@ -108,14 +117,9 @@ class DeadlineMiddleware:
             await send(message)
 
         task = asyncio.ensure_future(self.app(scope, receive, send_and_record))
-        try:
-            async with asyncio.timeout(self.timeout_seconds):
-                await asyncio.shield(task)
-        except TimeoutError:
+        await asyncio.wait([task], timeout=REQUEST_TIMEOUT_SECONDS)
+        if task.done() or has_responded:
+            await task
+        else:
             task.cancel()
-            if not has_responded:
-                response = build_error_response(
-                    ErrorCode.SERVICE_UNAVAILABLE,
-                    f"The request did not finish within {self.timeout_seconds} s; retry it",
-                )
-                await response(scope, receive, send)
+            await self.build_response(Request(scope))(scope, receive, send)

@@ -16,6 +16,7 @@ from tikra.models import CodeKind, Customer, CustomerCode, EntitlementStatus
 from tikra.services import codes
 from tikra.services.balances import list_balances
 from tikra.services.codes import CodeInput, CodeReplacementInput
+from tikra.services.dates import check_not_past
 
 router = APIRouter()
 
@@ -43,7 +44,8 @@ async def issue_code(page: CurrentPage, customer_id: UUID) -> Response:
             form.entitlement_id.data = None
         async with page.catch_form_errors(form):
             data = form.parse(CodeInput, customer_id=customer_id)
-            await codes.issue_code(page.session, actor=page.actor, data=data, now=page.now)
+            code = await codes.issue_code(page.session, actor=page.actor, data=data, now=page.now)
+            check_not_past(code.expires_at, field="expires_at", now=page.now)
             message = page.gettext("Code issued.")
             return await page.commit_and_redirect(get_customer_path(customer_id), message)
     form.entitlement_id.choices = await _list_ticket_choices(page, customer)
@@ -51,9 +53,7 @@ async def issue_code(page: CurrentPage, customer_id: UUID) -> Response:
 
 
 async def _list_ticket_choices(page: PageContext, customer: Customer) -> list[SelectChoice]:
-    balances = await list_balances(
-        page.session, customer=customer, timezone=page.organisation.timezone, now=page.now
-    )
+    balances = await list_balances(page.session, customer=customer, now=page.now)
     return [
         SelectChoice(
             str(balance.entitlement.id),

@@ -8,13 +8,14 @@ from wtforms import BooleanField, StringField
 from tikra.back_office.dependencies import FORM_METHODS, CurrentPage, PageNumber
 from tikra.back_office.flash import build_redirect
 from tikra.back_office.forms import PageForm
+from tikra.back_office.page_context import PageContext
 from tikra.back_office.paths import get_customer_path
 from tikra.i18n import gettext_noop as _
 from tikra.models import CodeKind, CodeStatus, Customer
 from tikra.services.balances import list_balances
 from tikra.services.codes import CodeInput, issue_code, list_code_states
 from tikra.services.customer_search import find_code, get_customer_page
-from tikra.services.customers import CustomerInput, create_customer
+from tikra.services.customers import CustomerInput, get_customer_by_external_id, insert_customer
 from tikra.services.pagination import slice_page
 from tikra.services.redemption_history import RedemptionFilter, get_redemption_page
 
@@ -70,18 +71,24 @@ async def add_customer(page: CurrentPage) -> Response:
     form = page.build_form(CustomerForm, with_code=True)
     if page.is_submission:
         async with page.catch_form_errors(form):
-            customer = await create_customer(
-                page.session, actor=page.actor, data=form.parse(CustomerInput), now=page.now
-            )
-            path = get_customer_path(customer.id)
-            if customer.created_at != page.now:
-                message = page.gettext("This customer already exists. Nothing was changed.")
-                return build_redirect(page.request, path, message, level="info")
-            if form.with_code.data:
-                code_input = CodeInput(customer_id=customer.id, kind=CodeKind.ACCOUNT)
-                await issue_code(page.session, actor=page.actor, data=code_input, now=page.now)
-            return await page.commit_and_redirect(path, page.gettext("Customer added."))
+            return await _save_customer(page, form)
     return page.render("customers/form.html", form=form)
+
+
+async def _save_customer(page: PageContext, form: CustomerForm) -> Response:
+    data = form.parse(CustomerInput)
+    customer = await insert_customer(page.session, actor=page.actor, data=data, now=page.now)
+    if customer is None:
+        existing = await get_customer_by_external_id(
+            page.session, organisation_id=page.organisation.id, external_id=data.external_id
+        )
+        message = page.gettext("This customer already exists. Nothing was changed.")
+        return build_redirect(page.request, get_customer_path(existing.id), message, level="info")
+    if form.with_code.data:
+        code_input = CodeInput(customer_id=customer.id, kind=CodeKind.ACCOUNT)
+        await issue_code(page.session, actor=page.actor, data=code_input, now=page.now)
+    message = page.gettext("Customer added.")
+    return await page.commit_and_redirect(get_customer_path(customer.id), message)
 
 
 @router.get("/{customer_id}")
@@ -93,9 +100,7 @@ async def show_customer(
     codes_page: Annotated[int, Query(ge=1)] = 1,
 ) -> Response:
     customer = await page.get_row(Customer, customer_id)
-    balances = await list_balances(
-        page.session, customer=customer, timezone=page.organisation.timezone, now=page.now
-    )
+    balances = await list_balances(page.session, customer=customer, now=page.now)
     code_states = await list_code_states(page.session, customer=customer, now=page.now)
     code_states.sort(key=lambda state: state.status is not CodeStatus.ACTIVE)
     filters = RedemptionFilter(organisation_id=page.organisation.id, customer_id=customer.id)

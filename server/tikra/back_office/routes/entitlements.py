@@ -3,18 +3,18 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from wtforms import BooleanField, DateField, IntegerField, RadioField, SelectChoice, StringField
+from wtforms import BooleanField, DateField, IntegerField, RadioField, StringField
 
 from tikra.back_office.dependencies import FORM_METHODS, CurrentPage
 from tikra.back_office.forms import OPTIONAL, PageForm
-from tikra.back_office.labels import describe_uses, describe_validity
 from tikra.back_office.page_context import PageContext
 from tikra.back_office.paths import get_customer_path
+from tikra.back_office.preset_choices import build_preset_choices, describe_presets
 from tikra.i18n import gettext_noop as _
 from tikra.models import CodeKind, Customer, Entitlement
 from tikra.services.catalogue import PresetPurchaseInput, issue_preset, list_presets
 from tikra.services.codes import CodeInput, issue_code
-from tikra.services.dates import get_last_included_date
+from tikra.services.dates import check_not_past, get_last_included_date
 from tikra.services.entitlements import EntitlementUpdate, update_entitlement
 
 router = APIRouter()
@@ -32,7 +32,12 @@ class PurchaseForm(PageForm):
 
 
 class ExtensionForm(PageForm):
-    valid_until = DateField(_("New last day"), description=_("The whole of this day is included."))
+    valid_until = DateField(
+        _("New last day"),
+        description=_(
+            "The whole of this day is included. A code with an expiry of its own keeps it."
+        ),
+    )
 
 
 @router.api_route("/customers/{customer_id}/entitlements/new", methods=FORM_METHODS)
@@ -43,22 +48,9 @@ async def add_entitlement(page: CurrentPage, customer_id: UUID) -> Response:
         async with page.catch_form_errors(form):
             return await _issue_purchase(page, form, customer_id)
 
-    translator = page.translator
     presets = await list_presets(page.session, organisation_id=page.organisation.id)
-    form.preset_id.choices = [
-        SelectChoice(
-            str(preset.id),
-            translator.select_name(preset.name_en, preset.name_lt),
-            {"data-kind": preset.kind},
-        )
-        for preset in presets
-    ]
-    descriptions = {
-        str(preset.id): (
-            f"{describe_uses(preset, translator)} · {describe_validity(preset, translator)}"
-        )
-        for preset in presets
-    }
+    form.preset_id.choices = build_preset_choices(presets, page.translator)
+    descriptions = describe_presets(presets, page.translator)
     return page.render(
         "entitlements/form.html", form=form, customer=customer, descriptions=descriptions
     )
@@ -110,6 +102,8 @@ async def _save_update(
     entitlement = await update_entitlement(
         page.session, actor=page.actor, entitlement_id=entitlement_id, data=data, now=page.now
     )
+    if data.valid_until is not None:
+        check_not_past(entitlement.valid_until, field="valid_until", now=page.now)
     message = page.gettext(
         message_id,
         name=page.translator.get_service_name(entitlement),

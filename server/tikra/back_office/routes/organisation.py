@@ -18,7 +18,7 @@ class OrganisationForm(PageForm):
     timezone = SelectField(
         _("Time zone"),
         choices=TIMEZONE_CHOICES,
-        description=_("Decides when a day starts for reports, new dates and subscription periods."),
+        description=_("Decides when a day starts for reports and new purchases."),
     )
     support_phone = TelField(_("Support phone"), OPTIONAL)
     support_email = EmailField(_("Support email"), OPTIONAL)

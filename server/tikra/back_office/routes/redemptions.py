@@ -20,6 +20,7 @@ from tikra.services.input_fields import Name
 from tikra.services.operators import list_operators
 from tikra.services.pagination import build_page
 from tikra.services.periods import get_current_period
+from tikra.services.redeemability import has_validity_ended
 from tikra.services.redemption_events import publish_redemption_event
 from tikra.services.redemption_history import RedemptionFilter
 from tikra.services.sites import list_sites
@@ -112,12 +113,13 @@ async def reverse_redemption(
             return await page.commit_and_redirect(return_path, page.gettext("Redemption reversed."))
 
     entitlement = await page.get_row(Entitlement, record.redemption.entitlement_id)
-    period = get_current_period(entitlement, now=page.now, timezone=page.organisation.timezone)
+    period = get_current_period(entitlement, now=page.now)
     return page.render(
         "redemptions/reverse.html",
         form=form,
         record=record,
         is_current_period=record.redemption.period_index == period.period_index,
+        has_expired=has_validity_ended(entitlement, now=page.now),
         return_path=return_path,
     )
 

@@ -1,11 +1,11 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from wtforms import DateField, IntegerField, RadioField, SelectChoice, StringField
+from wtforms import DateField, IntegerField, RadioField, StringField
 
 from tikra.back_office.dependencies import FORM_METHODS, CurrentPage, PageNumber
 from tikra.back_office.forms import LANGUAGE_CHOICES, OPTIONAL, PageForm, translate_choices
-from tikra.back_office.labels import describe_uses, describe_validity
+from tikra.back_office.preset_choices import build_preset_choices, describe_presets
 from tikra.i18n import gettext_noop as _
 from tikra.models import EntitlementKind
 from tikra.services import ticket_batches, ticket_usage
@@ -69,22 +69,13 @@ async def issue_batch(page: CurrentPage) -> Response:
             )
             return await page.commit_and_redirect(f"{TICKETS_PATH}/{batch.id}", message)
 
-    translator = page.translator
     presets = [
         preset
         for preset in await list_presets(page.session, organisation_id=page.organisation.id)
         if preset.kind is EntitlementKind.ONE_TIME
     ]
-    form.preset_id.choices = [
-        SelectChoice(str(preset.id), translator.select_name(preset.name_en, preset.name_lt))
-        for preset in presets
-    ]
-    descriptions = {
-        str(preset.id): (
-            f"{describe_uses(preset, translator)} · {describe_validity(preset, translator)}"
-        )
-        for preset in presets
-    }
+    form.preset_id.choices = build_preset_choices(presets, page.translator)
+    descriptions = describe_presets(presets, page.translator)
     return page.render("tickets/form.html", form=form, descriptions=descriptions)
 
 

@@ -30,7 +30,7 @@
       <ol class="site-totals">
         {% for site in report.sites %}
         <li>
-          <a href="{{ day_path }}&amp;site_id={{ site.site_id }}">
+          <a href="{{ day_path }}&amp;site_id={{ site.site_id }}&amp;status=redeemed">
             <span>{{ site.site_name }}</span> <strong>{{ translator.format_number(site.redeemed_count) }}</strong>
           </a>
           <progress class="progress" value="{{ site.redeemed_count }}" max="{{ report.sites[0].redeemed_count * 1.15 }}" aria-hidden="true"></progress>

@@ -17,7 +17,9 @@
 {% if is_reversible %}
 {% call forms.card(form, _("Reverse redemption"), return_path, destructive=true) %}
   {{ ui.description_list(rows) }}
-  {% if is_current_period %}
+  {% if is_current_period and has_expired %}
+  {{ ui.notice(_("This service has expired. Extend it too, or the customer cannot redeem the returned use. A reversal cannot be undone."), "warning") }}
+  {% elif is_current_period %}
   {{ ui.notice(_("The customer gets this use back. A reversal cannot be undone.")) }}
   {% else %}
   {{ ui.notice(_("This use belongs to a period that has ended, so the current balance will not change. A reversal cannot be undone."), "warning") }}

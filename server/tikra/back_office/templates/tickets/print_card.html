@@ -14,6 +14,6 @@
 </form>
 {% else %}
 <section class="card">
-  {{ ui.empty_state("print", _("Nothing to print"), _("Every ticket in this batch is used, expired or revoked.")) }}
+  {{ ui.empty_state("print", _("Nothing to print"), _("Every ticket in this batch is used, suspended, expired or revoked.")) }}
 </section>
 {% endif %}

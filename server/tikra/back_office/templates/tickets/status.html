@@ -5,8 +5,9 @@
   "unused": {"icon": "ticket", "variant": "success", "label": _("Unused"), "total_label": _("Unused tickets")},
   "partly_used": {"icon": "chart", "variant": "warning", "label": _("Partly used"), "total_label": _("Partly used tickets")},
   "used": {"icon": "success", "variant": "neutral", "label": _("Used"), "total_label": _("Used tickets")},
+  "suspended": {"icon": "warning", "variant": "warning", "label": pgettext("ticket", "Suspended"), "total_label": _("Suspended tickets")},
   "expired": {"icon": "clock", "variant": "neutral", "label": _("Expired"), "total_label": _("Expired tickets")},
-  "revoked": {"icon": "error", "variant": "error", "label": pgettext("ticket", "Revoked"), "total_label": _("Revoked tickets")},
+  "revoked": {"icon": "error", "variant": "error", "label": _("Revoked"), "total_label": _("Revoked tickets")},
 } %}
 
 {% macro ticket_badge(status) -%}
@@ -15,8 +16,8 @@
 
 {% macro batch_badge(usage) -%}
 {% if usage.batch.revoked_at %}
-{{ ui.badge(_("Revoked"), "error") }}
-{% elif usage.valid_count %}
+{{ ui.badge(pgettext("batch", "Revoked"), "error") }}
+{% elif usage.valid_count or usage.status_counts["suspended"] %}
 {{ ui.badge(pgettext("batch", "Active"), "success") }}
 {% elif usage.status_counts["expired"] %}
 {{ ui.badge(_("Expired")) }}
