@@ -5,9 +5,10 @@ import pytest
 from babel.messages.extract import DEFAULT_KEYWORDS, extract_from_dir
 from babel.messages.pofile import read_po
 
+from dev.settings import SERVER_DIRECTORY
 from tikra.back_office.form_errors import VIOLATION_MESSAGES
 from tikra.errors import Violation
-from tikra.i18n import LOCALE_DIRECTORY, Translator
+from tikra.i18n import LITHUANIAN_PO_PATH, Translator
 from tikra.models import Locale
 
 EXTRACTION_METHODS = [("**.py", "python"), ("**/templates/**", "jinja2.ext:babel_extract")]
@@ -16,7 +17,7 @@ EXTRACTION_METHODS = [("**.py", "python"), ("**/templates/**", "jinja2.ext:babel
 @pytest.fixture(scope="module")
 def source_keys():
     extracted = extract_from_dir(
-        LOCALE_DIRECTORY.parent,
+        SERVER_DIRECTORY / "tikra",
         EXTRACTION_METHODS,
         keywords=DEFAULT_KEYWORDS | {"gettext_noop": None},
     )
@@ -25,9 +26,8 @@ def source_keys():
 
 @pytest.fixture(scope="module")
 def messages():
-    paths = (LOCALE_DIRECTORY / Locale.LT).glob("*.po")
-    catalogues = [read_po(path.read_bytes().splitlines()) for path in paths]
-    return [message for catalogue in catalogues for message in catalogue if message.id]
+    catalogue = read_po(LITHUANIAN_PO_PATH.read_bytes().splitlines())
+    return [message for message in catalogue if message.id]
 
 
 def list_forms(text_or_plural_forms):

@@ -15,7 +15,7 @@ from babel.support import NullTranslations, Translations
 from tikra.models import Locale
 from tikra.services.dates import get_last_included_date, get_local_date
 
-LOCALE_DIRECTORY = Path(__file__).parent / "locales"
+LITHUANIAN_PO_PATH = Path(__file__).parent / "locales" / "lt" / "messages.po"
 LANGUAGE_NAMES = {Locale.EN: "English", Locale.LT: "Lietuvių"}
 
 _BABEL_LOCALES = {Locale.EN: "en_GB", Locale.LT: "lt_LT"}
@@ -31,18 +31,16 @@ class NamedService(Protocol):
     def service_name_lt(self) -> str: ...
 
 
-def _load_translations(locale: Locale) -> NullTranslations:
-    """Compile the locale's .po files in memory. English has none: it is the source language."""
-    translations = NullTranslations()
-    for path in sorted((LOCALE_DIRECTORY / locale).glob("*.po")):
-        mo_file = BytesIO()
-        write_mo(mo_file, read_po(BytesIO(path.read_bytes()), locale=locale))
-        mo_file.seek(0)
-        translations.add_fallback(Translations(mo_file))
-    return translations
+def _compile_translations(po_path: Path) -> Translations:
+    """Compile in memory, so that no build step or generated file is needed."""
+    mo_file = BytesIO()
+    write_mo(mo_file, read_po(BytesIO(po_path.read_bytes())))
+    mo_file.seek(0)
+    return Translations(mo_file)
 
 
-TRANSLATIONS = {locale: _load_translations(locale) for locale in Locale}
+# English is the source language.
+TRANSLATIONS = {Locale.EN: NullTranslations(), Locale.LT: _compile_translations(LITHUANIAN_PO_PATH)}
 
 
 def gettext_noop(message: str) -> str:

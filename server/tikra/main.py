@@ -1,5 +1,6 @@
 """The ASGI application: `uvicorn tikra.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,7 +25,16 @@ from tikra.web.middleware import RequestContextMiddleware
 def create_app() -> Starlette:
     settings = load_settings(Settings)
     configure_logging()
-    return build_app(Resources(settings, Database(settings.database_url)))
+    app = build_app(Resources(settings, Database(settings.database_url)))
+    _tune_garbage_collector()
+    return app
+
+
+def _tune_garbage_collector() -> None:
+    """Stop scanning the objects of start-up, and let most of a request's objects die unscanned."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(20_000)
 
 
 def build_app(resources: Resources) -> Starlette:

@@ -127,7 +127,11 @@ def test_wrong_stored_dimensions_hide_no_row():
 
 @pytest.mark.parametrize(
     ("line", "expected_kind"),
-    [(b'P-1,C-1,"Wash', "unbalanced_quotes"), (b"P-1,C-1,Vacuum, 10 minutes", "too_many_cells")],
+    [
+        (b'P-1,C-1,"Wash', "unbalanced_quotes"),
+        (b"P-1,C-1,Vacuum, 10 minutes", "too_many_cells"),
+        (b"P-1,C-1,Wash,", "too_many_cells"),
+    ],
 )
 def test_row_that_cannot_be_split_is_an_error(line, expected_kind):
     content = b"Purchase ID,Customer ID,Service\n" + line + b"\nP-2,C-2,Wash\n"
@@ -135,3 +139,15 @@ def test_row_that_cannot_be_split_is_an_error(line, expected_kind):
     [error] = read_source_file("a.csv", content).errors
 
     assert (error.row_number, error.kind) == (2, expected_kind)
+
+
+def test_workbook_with_entity_declaration_is_refused():
+    content = build_edited_xlsx(b"<worksheet ", b'<!DOCTYPE a [<!ENTITY b "c">]><worksheet ')
+
+    assert get_file_error("a.xlsx", content).kind == "expands_too_much"
+
+
+def test_uncalculated_formula_on_unrelated_sheet_is_ignored():
+    content = build_xlsx([["=1+1"]], TABLE)
+
+    assert len(read_source_file("a.xlsx", content).rows) == 1

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date, timedelta
 
 import pytest
@@ -132,3 +133,21 @@ async def test_ids_that_differ_in_leading_zeros_are_errors(importer, stored_id, 
         (2, "purchase_id", "leading_zeros_mismatch", stored_id),
         (2, "customer_id", "leading_zeros_mismatch", stored_id),
     ]
+
+
+async def test_ids_that_differ_in_leading_zeros_within_file_are_errors(importer):
+    preview = await importer.upload_rows(build_row("00777", "C-1"), build_row("777", "C-1"))
+
+    assert await importer.list_errors(preview) == [
+        (3, "purchase_id", "leading_zeros_mismatch", "00777")
+    ]
+
+
+async def test_imported_purchase_is_skipped_after_time_zone_change(importer, factory):
+    row = build_row(valid_from="2027-01-01", valid_until="2027-03-31")
+    await importer.import_rows(row)
+    factory.actor = replace(factory.actor, timezone="Europe/Warsaw")
+
+    preview = await importer.upload_rows(row)
+
+    assert (preview.skipped_row_count, preview.error_count) == (1, 0)

@@ -11,7 +11,11 @@ from tikra.models import EntitlementKind, ImportColumn, RowErrorKind
 from tikra.services.imports.code_checks import check_codes
 from tikra.services.imports.errors import RowError, build_row_error
 from tikra.services.imports.parsing import ParsedRow
-from tikra.services.imports.purchase_checks import check_leading_zeros, check_stored_purchase
+from tikra.services.imports.purchase_checks import (
+    check_leading_zeros,
+    check_leading_zeros_within_file,
+    check_stored_purchase,
+)
 from tikra.services.imports.stored_data import StoredData
 from tikra.services.imports.terms import Terms, resolve_terms
 
@@ -35,16 +39,19 @@ class ImportPlan:
 
 
 def plan_import(
-    rows: Sequence[ParsedRow], stored_data: StoredData, *, default_valid_from: date, timezone: str
+    rows: Sequence[ParsedRow], stored_data: StoredData, *, default_valid_from: date
 ) -> ImportPlan:
     plan = ImportPlan(stored_data.customer_row_ids)
     plan.errors += [*_check_purchase_ids(rows), *check_codes(rows, stored_data.codes)]
+    plan.errors += check_leading_zeros_within_file(
+        row for row in rows if row.purchase_id not in stored_data.purchases
+    )
     get_terms = cache(partial(resolve_terms, stored_data.presets))
     conflicting_row_numbers = {error.row_number for error in plan.errors}
     for row in rows:
         if row.purchase_id in stored_data.purchases:
             plan.errors += row.errors
-            plan.errors += check_stored_purchase(row, stored_data, timezone=timezone)
+            plan.errors += check_stored_purchase(row, stored_data)
         elif errors := list(_check_new_purchase(row, stored_data, default_valid_from)):
             plan.errors += errors
         elif row.source.row_number not in conflicting_row_numbers:

@@ -56,7 +56,7 @@ async def update_preview(
     # A confirmation after midnight must write the dates that the preview displayed.
     upload_day = get_local_date(purchase_import.created_at, timezone)
     plan = await to_thread.run_sync(
-        partial(plan_import, rows, stored_data, default_valid_from=upload_day, timezone=timezone)
+        partial(plan_import, rows, stored_data, default_valid_from=upload_day)
     )
     plan.errors += structure_errors
 

@@ -1,6 +1,6 @@
 """Checks that keep a purchase from being imported twice, or skipped by mistake."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 from tikra.models import ImportColumn, RowErrorKind, ServicePreset
 from tikra.services.catalogue import normalize_service_name
@@ -22,11 +22,22 @@ def check_leading_zeros(row: ParsedRow, stored_data: StoredData) -> Iterator[Row
         yield build_row_error(row.source, ImportColumn.CUSTOMER_ID, kind, similar_customer_id)
 
 
-def check_stored_purchase(
-    row: ParsedRow, stored_data: StoredData, *, timezone: str
-) -> Iterator[RowError]:
+def check_leading_zeros_within_file(rows: Iterable[ParsedRow]) -> Iterator[RowError]:
+    first_spellings: dict[tuple[ImportColumn, str], str] = {}
+    for row in rows:
+        for column in (ImportColumn.PURCHASE_ID, ImportColumn.CUSTOMER_ID):
+            external_id = row.source.get_cell(column)
+            if not external_id.isdigit():
+                continue
+            spelling = first_spellings.setdefault((column, external_id.lstrip("0")), external_id)
+            if spelling != external_id:
+                kind = RowErrorKind.LEADING_ZEROS_MISMATCH
+                yield build_row_error(row.source, column, kind, spelling)
+
+
+def check_stored_purchase(row: ParsedRow, stored_data: StoredData) -> Iterator[RowError]:
     """Compare only the filled cells: the defaults depend on the day and on the catalogue."""
-    for column, stored_value in _find_differences(row, stored_data, timezone):
+    for column, stored_value in _find_differences(row, stored_data):
         yield build_row_error(row.source, column, RowErrorKind.PURCHASE_MISMATCH, stored_value)
     if row.code and row.code not in stored_data.codes:
         kind = RowErrorKind.NEW_CODE_FOR_STORED_PURCHASE
@@ -34,7 +45,7 @@ def check_stored_purchase(
 
 
 def _find_differences(
-    row: ParsedRow, stored_data: StoredData, timezone: str
+    row: ParsedRow, stored_data: StoredData
 ) -> Iterator[tuple[ImportColumn, object]]:
     customer_id, terms = stored_data.purchases[row.purchase_id]
     if row.customer_id and row.customer_id != customer_id:
@@ -44,11 +55,11 @@ def _find_differences(
         yield ImportColumn.SERVICE, f"{terms.service_name_en} / {terms.service_name_lt}"
     if row.uses and row.uses != terms.uses:
         yield ImportColumn.USES, terms.uses
-    first_day = get_local_date(terms.valid_from, timezone)
+    first_day = get_local_date(terms.valid_from, terms.timezone)
     if row.valid_from and row.valid_from != first_day:
         yield ImportColumn.VALID_FROM, first_day
-    last_day = get_last_included_date(terms.valid_until, timezone)
-    issued_last_day = get_last_included_date(terms.issued_valid_until, timezone)
+    last_day = get_last_included_date(terms.valid_until, terms.timezone)
+    issued_last_day = get_last_included_date(terms.issued_valid_until, terms.timezone)
     if row.valid_until and row.valid_until not in (last_day, issued_last_day):
         yield ImportColumn.VALID_UNTIL, last_day
 

@@ -78,6 +78,8 @@ def _get_structure_error(row: TableRow, header: Header) -> RowError | None:
     if row.error_kind:
         return RowError(row.row_number, None, "", row.error_kind)
     # An unquoted delimiter inside a value shifts the later values into the wrong columns.
-    if surplus_text := " ".join(row.cells[len(header.row.cells) :]).strip():
+    # An empty surplus cell counts too, because the last column may have been empty.
+    if len(row.cells) > len(header.row.cells) and any(row.cells):
+        surplus_text = " ".join(row.cells[len(header.row.cells) :]).strip()
         return RowError(row.row_number, None, surplus_text, RowErrorKind.TOO_MANY_CELLS)
     return None

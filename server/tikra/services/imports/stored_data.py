@@ -28,6 +28,7 @@ class StoredTerms(NamedTuple):
     valid_from: datetime
     valid_until: datetime
     issued_valid_until: datetime
+    timezone: str
 
 
 class StoredPurchase(NamedTuple):
@@ -71,6 +72,7 @@ _PURCHASES = (
         col(Entitlement.valid_from),
         col(Entitlement.valid_until),
         col(Entitlement.issued_valid_until),
+        col(Entitlement.timezone),
     )
     .join_from(Entitlement, Customer)
     .where(

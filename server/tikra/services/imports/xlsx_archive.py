@@ -1,9 +1,11 @@
-"""Inspects a workbook's ZIP archive, without the cost of parsing its XML."""
+"""Inspects a workbook's ZIP archive, without the cost of building its cells."""
 
 import io
 import re
 from collections.abc import Iterator
+from contextlib import suppress
 from typing import NamedTuple
+from xml.parsers import expat
 from zipfile import ZipFile, ZipInfo
 
 from openpyxl.utils import column_index_from_string
@@ -20,27 +22,43 @@ _FORMULA_WITHOUT_RESULT = re.compile(
 )
 
 
-class WorkbookSummary(NamedTuple):
-    # The number of filled rows in the largest sheet.
-    row_count: int
+class SheetSummary(NamedTuple):
+    filled_row_count: int
     # Zero-based. Libraries write formulas without calculating them.
     uncalculated_column_indexes: set[int]
 
 
-def inspect_workbook(content: bytes) -> WorkbookSummary:
-    """Raise ImportFileError if the archive expands too much."""
-    max_row_count = 0
-    column_letters: set[bytes] = set()
+def inspect_archive(content: bytes) -> dict[str, SheetSummary]:
+    """Summarise each member by its path, or raise ImportFileError if one expands too much."""
     with ZipFile(io.BytesIO(content)) as archive:
-        _check_expanded_size(archive.infolist())
-        for member in archive.infolist():
-            row_count = 0
-            for row_xml in _split_rows(archive, member):
-                row_count += bool(_NON_EMPTY_VALUE_END.search(row_xml))
-                column_letters.update(_FORMULA_WITHOUT_RESULT.findall(row_xml))
-            max_row_count = max(max_row_count, row_count)
+        members = archive.infolist()
+        _check_expanded_size(members)
+        for member in members:
+            _check_no_doctype(archive, member)
+        return {member.filename: _summarize_sheet(archive, member) for member in members}
+
+
+def _summarize_sheet(archive: ZipFile, member: ZipInfo) -> SheetSummary:
+    row_count = 0
+    column_letters: set[bytes] = set()
+    for row_xml in _split_rows(archive, member):
+        row_count += bool(_NON_EMPTY_VALUE_END.search(row_xml))
+        column_letters.update(_FORMULA_WITHOUT_RESULT.findall(row_xml))
     column_indexes = {column_index_from_string(letters.decode()) - 1 for letters in column_letters}
-    return WorkbookSummary(max_row_count, column_indexes)
+    return SheetSummary(row_count, column_indexes)
+
+
+def _check_no_doctype(archive: ZipFile, member: ZipInfo) -> None:
+    """A DOCTYPE can declare entities that expand hugely. defusedxml would slow every workbook."""
+
+    def refuse_doctype(*_arguments: object) -> None:
+        raise ImportFileError(FileErrorKind.EXPANDS_TOO_MUCH)
+
+    parser = expat.ParserCreate()
+    parser.StartDoctypeDeclHandler = refuse_doctype
+    # Members such as images are not XML.
+    with archive.open(member) as file, suppress(expat.ExpatError):
+        parser.ParseFile(file)
 
 
 def _check_expanded_size(members: list[ZipInfo]) -> None:

@@ -5,13 +5,14 @@ import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from openpyxl import Workbook, load_workbook
+from openpyxl import Workbook
+from openpyxl.reader.excel import ExcelReader
 
 from tikra.services.imports.errors import FileErrorKind, ImportFileError
 from tikra.services.imports.header import Header, find_header
 from tikra.services.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, check_row_count
 from tikra.services.imports.source_rows import Table, TableRow
-from tikra.services.imports.xlsx_archive import inspect_workbook
+from tikra.services.imports.xlsx_archive import inspect_archive
 
 _MAX_SHEET_ROW_COUNT = 1_048_576
 # Excel keeps 15 significant digits, so the last digits of a longer number are lost.
@@ -22,18 +23,22 @@ _ZERO_PADDED_FORMAT = re.compile(r"0+")
 def find_xlsx_header(content: bytes) -> Header:
     """Search the visible worksheets."""
     with _convert_workbook_errors():
-        # Parsing takes seconds, so refuse too many rows as soon as their number is certain.
-        summary = inspect_workbook(content)
-        check_row_count(summary.row_count - HEADER_SEARCH_ROW_COUNT)
-        workbook = load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
-    header = find_header(
-        _read_table(workbook, sheet.title)
-        for sheet in workbook.worksheets
+        summaries = inspect_archive(content)
+        # Parsing takes seconds, so refuse too many rows as soon as every sheet has too many.
+        row_counts = filter(None, (summary.filled_row_count for summary in summaries.values()))
+        check_row_count(min(row_counts, default=0) - HEADER_SEARCH_ROW_COUNT)
+        # Unlike load_workbook, which wraps it, the reader knows the path of each sheet.
+        reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        reader.read()
+        paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
+    summaries_by_table = {
+        _read_table(reader.wb, sheet.title): summaries[paths[sheet.title]]
+        for sheet in reader.wb.worksheets
         if sheet.sheet_state == "visible"
-    )
-    check_row_count(summary.row_count - header.row.row_number)
+    }
+    header = find_header(summaries_by_table)
+    summary = summaries_by_table[header.rows_below]
+    check_row_count(summary.filled_row_count - header.row.row_number)
     if not summary.uncalculated_column_indexes.isdisjoint(header.column_indexes.values()):
         raise ImportFileError(FileErrorKind.UNCALCULATED_FORMULAS)
     return header
