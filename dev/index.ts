@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { createServices } from '../src/infrastructure/createServices';
@@ -33,6 +33,8 @@ function createDevServices(): Services {
 }
 
 if (isBrowser) {
+  // react-native-web lacks this method, and a browser has no native controls to update.
+  Appearance.setColorScheme = () => undefined;
   void configureBarcodeDecoder();
 }
 const services = createDevServices();

@@ -5,6 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -89,9 +90,14 @@ function useStartup(): boolean {
   return isReady;
 }
 
-/** Applies the theme to the status bar and to the native root view. */
+/** Applies the theme to the system bars, native controls and the root view. */
 function SystemColors() {
   const { scheme, colors } = useTheme();
+  const themeMode = useAppSelector((state) => state.preferences.themeMode);
+
+  useEffect(() => {
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [themeMode]);
 
   useEffect(() => {
     setBackgroundColorAsync(colors.background).catch(console.warn);

@@ -11,6 +11,7 @@ import {
   runAction,
   scanCode,
 } from './support/actions';
+import { CUSTOMER_DATA_PATTERN } from './support/factories';
 import {
   renderApp,
   renderConfirmSheet,
@@ -19,8 +20,6 @@ import {
 } from './support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
-
-const CUSTOMER_DATA_PATTERN = /482|7K3M9Q2XH4TB|wash/i;
 
 describe('start', () => {
   test('keeps the splash screen until storage is read', async () => {

@@ -1,7 +1,7 @@
 import type { CodeKind, Entitlement, Operator } from '../../src/domain/types';
 import { SAMPLE_CODES } from '../sampleCodes';
 
-export type CodeRecord = {
+type CodeRecord = {
   customerId: string;
   kind: CodeKind;
   status: 'active' | 'used' | 'expired' | 'revoked';

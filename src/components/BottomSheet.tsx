@@ -25,13 +25,21 @@ type Props = {
   actions: ReactNode;
   children: ReactNode;
   onDismiss: () => void;
+  onBackdropTap?: () => void;
 };
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
 
 /** Rendered in the view tree, not in a native Modal, which would cover the toast. */
-export function BottomSheet({ title, isDismissible = true, actions, children, onDismiss }: Props) {
+export function BottomSheet({
+  title,
+  isDismissible = true,
+  actions,
+  children,
+  onDismiss,
+  onBackdropTap = onDismiss,
+}: Props) {
   const { colors } = useTheme();
   const { isNarrow } = useBreakpoints();
   const insets = useContentInsets();
@@ -50,11 +58,13 @@ export function BottomSheet({ title, isDismissible = true, actions, children, on
   }, [dismiss]);
 
   const backdropTap = Gesture.Tap()
+    .withTestId('sheetBackdrop')
     .enabled(isDismissible)
-    .onStart(() => scheduleOnRN(onDismiss));
+    .onStart(() => scheduleOnRN(onBackdropTap));
 
   // The offset exceeds the ScrollView's touch slop, so overflowing content scrolls instead.
   const drag = Gesture.Pan()
+    .withTestId('sheetDrag')
     .enabled(isDismissible)
     .activeOffsetY(spacing.card)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))

@@ -10,6 +10,7 @@ type Props = {
   icon: IconComponent;
   label: string;
   value?: string;
+  valueLineLimit?: number;
   variant?: keyof typeof VARIANT_COLORS;
   onPress?: () => void;
 };
@@ -23,7 +24,14 @@ const VARIANT_COLORS = {
   destructive: { icon: 'error', label: 'error', value: 'error' },
 } as const;
 
-export function ListRow({ icon: Icon, label, value, variant = 'default', onPress }: Props) {
+export function ListRow({
+  icon: Icon,
+  label,
+  value,
+  valueLineLimit,
+  variant = 'default',
+  onPress,
+}: Props) {
   const { colors } = useTheme();
   const colorNames = VARIANT_COLORS[variant];
 
@@ -35,7 +43,7 @@ export function ListRow({ icon: Icon, label, value, variant = 'default', onPress
           {label}
         </AppText>
         {value !== undefined && (
-          <AppText variant="callout" color={colorNames.value} numberOfLines={3}>
+          <AppText variant="callout" color={colorNames.value} numberOfLines={valueLineLimit}>
             {value}
           </AppText>
         )}

@@ -25,6 +25,7 @@ export function PrimaryButton({
 
   return (
     <ScalePressable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}

@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
         selectedIndex={segments.findIndex((segment) => segment.value === value)}
         itemCount={segments.length}
         isVertical={isVertical}
-        style={[styles.indicator, { backgroundColor: colors.surface }]}
+        style={[styles.indicator, { backgroundColor: colors.selectedSegment }]}
       />
       {segments.map(({ icon: Icon, ...segment }) => {
         const isSelected = segment.value === value;

@@ -59,7 +59,11 @@ export function TextField({
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputTypography[variant], { color: colors.text }]}
+          style={[
+            styles.input,
+            inputTypography[variant],
+            { color: colors.text, paddingRight: action ? 0 : spacing.gap },
+          ]}
           {...inputProps}
         />
         {action}

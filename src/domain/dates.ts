@@ -8,7 +8,7 @@ const DATE_FIELDS: Record<Locale, Intl.DateTimeFormatOptions> = {
 };
 
 /** Every `timestamp` parameter is an ISO 8601 string with an offset. */
-export type DateFormatter = {
+type DateFormatter = {
   formatSiteTime: (timestamp: string) => string;
   formatSiteDate: (timestamp: string) => string;
   /** Returns the site's current weekday and date. */

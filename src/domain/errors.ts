@@ -3,7 +3,7 @@ import type { ErrorCode } from './types';
 /**
  * The server's error codes, and three that the app assigns:
  * - `NETWORK`: no response from the API arrived before the deadline.
- * - `CANCELLED`: the response was discarded, because its session or screen had ended.
+ * - `CANCELLED`: the response was discarded, because its session had ended.
  * - `UNEXPECTED`: the error was not an `ApiError`.
  */
 export type ApiErrorCode = ErrorCode | 'NETWORK' | 'CANCELLED' | 'UNEXPECTED';

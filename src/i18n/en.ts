@@ -100,7 +100,7 @@ export const en = {
     emptyTitle: { one_time: 'No one-time services', subscription: 'No subscriptions' },
     emptyBody: 'This customer has none at the moment.',
     selectHint: 'Tap a service to redeem it',
-    unavailableHint: 'No services available here now',
+    unavailableHint: 'Nothing available in this tab',
   },
   entitlement: {
     remaining_one: '{{count}} remaining',
@@ -128,6 +128,7 @@ export const en = {
   },
   confirm: {
     title: 'Confirm redemption',
+    failedTitle: 'Not redeemed',
     quantity: 'Quantity 1',
     before: 'Remaining now',
     after: 'After',
@@ -149,6 +150,12 @@ export const en = {
       SUSPENDED: 'The service is suspended.',
       NOT_YET_VALID: 'The service is not valid yet.',
     },
+  },
+  unconfirmedNotice: {
+    title: 'A redemption is not confirmed',
+    body: 'It may be this customer’s. Check before you refuse the service.',
+    checkedBody: 'Still not confirmed. Check again, or look in My redemptions.',
+    check: 'Check',
   },
   recordedNotice: {
     title: '{{service}} for Client {{label}} was redeemed at {{time}}.',

@@ -42,7 +42,7 @@ export const lt: LithuanianResource<typeof en> = {
   signIn: {
     audience: 'Darbuotojams',
     greeting: { morning: 'Labas rytas', afternoon: 'Laba diena', evening: 'Labas vakaras' },
-    subtitle: 'Prisijunkite klientų kodams nuskaityti.',
+    subtitle: 'Prisijunkite, kad galėtumėte nuskaityti kodus.',
     login: 'El. paštas ar naudotojo vardas',
     password: 'Slaptažodis',
     showPassword: 'Rodyti slaptažodį',
@@ -100,7 +100,7 @@ export const lt: LithuanianResource<typeof en> = {
       requestNewCode: 'Paprašykite kliento naujo kodo.',
       purchase: 'Pasiūlykite klientui įsigyti paslaugą.',
       returnLater: 'Paprašykite kliento atvykti, kai paslauga įsigalios.',
-      contactSupport: 'Paprašykite kliento kreiptis į klientų aptarnavimą.',
+      contactSupport: 'Paprašykite kliento kreiptis į klientų aptarnavimo skyrių.',
       contactAdministrator:
         'Patikrinkite kodą ir bandykite dar kartą. Jei nepavyks, kreipkitės į administratorių.',
     },
@@ -110,7 +110,7 @@ export const lt: LithuanianResource<typeof en> = {
     emptyTitle: { one_time: 'Vienkartinių paslaugų nėra', subscription: 'Abonementų nėra' },
     emptyBody: 'Šiuo metu klientas jų neturi.',
     selectHint: 'Pasirinkite paslaugą, kurią norite panaudoti',
-    unavailableHint: 'Šiuo metu čia nėra galimų paslaugų',
+    unavailableHint: 'Šioje skiltyje nėra ką panaudoti',
   },
   entitlement: {
     remaining_one: 'Liko {{count}} kartas',
@@ -128,7 +128,7 @@ export const lt: LithuanianResource<typeof en> = {
     periodEnds: 'Laikotarpis iki {{date}}',
     endedOn: 'Galiojo iki {{date}}',
     scannedTicket: 'Šis bilietas',
-    redeemedByOperator: 'Jūs panaudojote {{time}}',
+    redeemedByOperator: 'Jūs pažymėjote {{time}}',
     redeemedAtSite: 'Panaudota {{time}}, {{site}}',
     unconfirmed: 'Paskutinis bandymas nepatvirtintas',
     rejection: {
@@ -141,20 +141,21 @@ export const lt: LithuanianResource<typeof en> = {
   },
   confirm: {
     title: 'Patvirtinkite panaudojimą',
+    failedTitle: 'Nepanaudota',
     quantity: 'Kiekis: 1',
     before: 'Dabar liko',
     after: 'Liks',
     unlimitedBody: 'Šį laikotarpį kartų skaičius neribojamas.',
     submit: 'Patvirtinti',
     recentBody: 'Patvirtinkite tik tada, jei klientas nori pasinaudoti dar kartą.',
-    resumedBody: 'Patvirtinus iš naujo, du kartus nenurašoma.',
+    resumedBody: 'Patvirtinus iš naujo, antrą kartą nenurašoma.',
     networkTitle: 'Nėra ryšio – panaudojimas neužregistruotas. Bandykite dar kartą',
     serverTitle: 'Serverio klaida – panaudojimas nepatvirtintas. Bandykite dar kartą',
-    retryBody: 'Kartojant du kartus nenurašoma.',
+    retryBody: 'Bandant dar kartą, antrą kartą nenurašoma.',
     refusedTitle: 'Panaudojimas neužregistruotas',
     refusedBody: 'Nuskaitykite kodą iš naujo. Jei nepavyks, kreipkitės į administratorių.',
     reversedBody: 'Administratorius anuliavo šį panaudojimą. Klientui niekas nenurašyta.',
-    rejectedTitle: 'Panaudoti negalima – paprašykite kliento kreiptis į klientų aptarnavimą',
+    rejectedTitle: 'Panaudoti negalima – paprašykite kliento kreiptis į klientų aptarnavimo skyrių',
     rejectionReason: {
       ALREADY_USED: 'Šiuo bilietu jau pasinaudota.',
       EXHAUSTED: 'Visi kartai jau išnaudoti.',
@@ -162,6 +163,12 @@ export const lt: LithuanianResource<typeof en> = {
       SUSPENDED: 'Paslauga sustabdyta.',
       NOT_YET_VALID: 'Paslauga dar negalioja.',
     },
+  },
+  unconfirmedNotice: {
+    title: 'Yra nepatvirtintas panaudojimas',
+    body: 'Jis gali būti šio kliento. Patikrinkite prieš atsisakydami suteikti paslaugą.',
+    checkedBody: 'Vis dar nepatvirtinta. Tikrinkite dar kartą arba peržiūrėkite savo panaudojimus.',
+    check: 'Patikrinti',
   },
   recordedNotice: {
     title: 'Kliento {{label}} paslauga „{{service}}“ panaudota {{time}}.',

@@ -3,7 +3,7 @@ import type { AxiosInstance, AxiosResponse } from 'axios';
 import { ApiError } from '../domain/errors';
 import type { ErrorResponse } from '../domain/types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 type BodyGuard<Body> = (body: unknown) => body is Body;
 

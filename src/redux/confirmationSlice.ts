@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isIndeterminateError, type ApiErrorCode } from '../domain/errors';
+import type { ApiErrorCode } from '../domain/errors';
 import { getRedemptionStatus } from '../domain/redemptions';
 import type { RedemptionRequest, RejectionCode } from '../domain/types';
 import { lookupCleared } from './lookupSlice';
@@ -57,13 +57,8 @@ const confirmationSlice = createSlice({
             return applyFailure(state, { kind: 'reversed' });
         }
       })
-      .addCase(redemptionFailed, (state, { payload: { errorCode } }) =>
-        applyFailure(
-          state,
-          isIndeterminateError(errorCode)
-            ? { kind: 'unconfirmed', errorCode }
-            : { kind: 'refused' },
-        ),
+      .addCase(redemptionFailed, (state, { payload: { errorCode, isDefinite } }) =>
+        applyFailure(state, isDefinite ? { kind: 'refused' } : { kind: 'unconfirmed', errorCode }),
       )
       .addCase(pendingRedemptionFound, (state, { payload: { redemption } }) => {
         // The sheet would still say "not recorded"; the notice of the redemption replaces it.

@@ -7,7 +7,7 @@ import {
 
 import type { Services } from '../services/Services';
 import { confirmationReducer, type ConfirmationState } from './confirmationSlice';
-import { historyReducer, type HistoryState } from './historySlice';
+import { todayRedemptionsReducer, type TodayRedemptionsState } from './todayRedemptionsSlice';
 import { lookupReducer, type LookupState } from './lookupSlice';
 import { pendingRedemptionsReducer, type PendingRedemptionsState } from './pendingRedemptionsSlice';
 import { preferencesReducer, type PreferencesState } from './preferencesSlice';
@@ -15,7 +15,7 @@ import { sessionEnded, sessionReducer, type SessionState } from './sessionSlice'
 
 export type RootState = {
   confirmation: ConfirmationState;
-  history: HistoryState;
+  todayRedemptions: TodayRedemptionsState;
   lookup: LookupState;
   pendingRedemptions: PendingRedemptionsState;
   preferences: PreferencesState;
@@ -24,16 +24,18 @@ export type RootState = {
 
 const combinedReducer = combineReducers({
   confirmation: confirmationReducer,
-  history: historyReducer,
+  todayRedemptions: todayRedemptionsReducer,
   lookup: lookupReducer,
   pendingRedemptions: pendingRedemptionsReducer,
   preferences: preferencesReducer,
   session: sessionReducer,
 });
 
-/** The end of a session resets every slice except `preferences`. */
+/** The end of a session resets every slice except `preferences` and `pendingRedemptions`. */
 function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
-  const retainedState = sessionEnded.match(action) ? { preferences: state?.preferences } : state;
+  const retainedState = sessionEnded.match(action)
+    ? { preferences: state?.preferences, pendingRedemptions: state?.pendingRedemptions }
+    : state;
   return combinedReducer(retainedState, action);
 }
 

@@ -1,6 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isIndeterminateError } from '../domain/errors';
 import { getRedemptionStatus } from '../domain/redemptions';
 import type { Redemption, RedemptionRequest } from '../domain/types';
 import {
@@ -9,17 +8,23 @@ import {
   redemptionFailed,
   redemptionSent,
 } from './redemptionActions';
+import { loadSession, sessionEnded, signIn } from './sessionSlice';
 
 /** A redemption that was sent and has no definite response. `sentAt` is its last attempt. */
 export type PendingRedemption = RedemptionRequest & { sentAt: number };
 
 export type PendingRedemptionsState = {
+  operatorId: string | undefined;
   byEntitlementId: Record<string, PendingRedemption>;
   /** Formerly pending redemptions that the server had recorded. Each is shown until dismissed. */
   notices: Redemption[];
 };
 
-const initialState: PendingRedemptionsState = { byEntitlementId: {}, notices: [] };
+const initialState: PendingRedemptionsState = {
+  operatorId: undefined,
+  byEntitlementId: {},
+  notices: [],
+};
 
 const pendingRedemptionsSlice = createSlice({
   name: 'pendingRedemptions',
@@ -41,7 +46,7 @@ const pendingRedemptionsSlice = createSlice({
         delete state.byEntitlementId[payload.entitlement.id];
       })
       .addCase(redemptionFailed, (state, { payload }) => {
-        if (!isIndeterminateError(payload.errorCode)) {
+        if (payload.isDefinite) {
           delete state.byEntitlementId[payload.entitlementId];
         }
       })
@@ -50,7 +55,24 @@ const pendingRedemptionsSlice = createSlice({
         if (getRedemptionStatus(redemption) === 'redeemed') {
           state.notices.push(redemption);
         }
-      });
+      })
+      .addCase(sessionEnded, (state, { payload: reason }) => {
+        if (reason === null) {
+          return initialState;
+        }
+        // The server ended the session. Keep only the ids, for this operator's next sign-in.
+        for (const { id, entitlementId, createdAt } of state.notices) {
+          state.byEntitlementId[entitlementId] ??= {
+            id,
+            entitlementId,
+            sentAt: Date.parse(createdAt),
+          };
+        }
+        state.notices = [];
+      })
+      .addMatcher(isFulfilled(loadSession, signIn), (state, { payload: operator }) =>
+        state.operatorId === operator?.id ? state : { ...initialState, operatorId: operator?.id },
+      );
   },
 });
 

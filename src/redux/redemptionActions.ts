@@ -11,9 +11,10 @@ export const redemptionSent = createAction<RedemptionRequest & { sentAt: number 
 
 export const redemptionCompleted = createAction<RedemptionResponse>('redemption/completed');
 
-export const redemptionFailed = createAction<RedemptionRequest & { errorCode: ApiErrorCode }>(
-  'redemption/failed',
-);
+/** `isDefinite` is true if no attempt with this id can have been committed. */
+export const redemptionFailed = createAction<
+  RedemptionRequest & { errorCode: ApiErrorCode; isDefinite: boolean }
+>('redemption/failed');
 
 /** The server has a redemption whose response the app never received. */
 export const pendingRedemptionFound = createAction<{

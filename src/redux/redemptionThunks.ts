@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { getErrorCode } from '../domain/errors';
+import { getErrorCode, isIndeterminateError } from '../domain/errors';
 import type { RedemptionResponse } from '../domain/types';
 import { confirmationOpened } from './confirmationSlice';
 import type { AppThunk } from './createStore';
@@ -33,11 +33,12 @@ export function openConfirmation(entitlementId: string): AppThunk {
 /** Sends the request of the open Confirm sheet. Returns the response if it was applied. */
 export function submitRedemption(): AppThunk<Promise<RedemptionResponse | null>> {
   return async (dispatch, getState, services) => {
-    const { confirmation } = getState();
+    const { confirmation, pendingRedemptions } = getState();
     if (!confirmation || confirmation.isSubmitting) {
       return null;
     }
     const { request } = confirmation;
+    const isFirstAttempt = !(request.entitlementId in pendingRedemptions.byEntitlementId);
     // A result that no sheet can display is discarded. Its id stays pending and is resolved later.
     const isSheetOpen = () => getState().confirmation?.request.id === request.id;
 
@@ -50,7 +51,9 @@ export function submitRedemption(): AppThunk<Promise<RedemptionResponse | null>>
       }
     } catch (error) {
       if (isSheetOpen()) {
-        dispatch(redemptionFailed({ ...request, errorCode: getErrorCode(error) }));
+        const errorCode = getErrorCode(error);
+        const isDefinite = isFirstAttempt && !isIndeterminateError(errorCode);
+        dispatch(redemptionFailed({ ...request, errorCode, isDefinite }));
       }
     }
     return null;
@@ -94,15 +97,22 @@ function resolvePendingRedemption({
   };
 }
 
-/** Updates the displayed balances, unless the lookup changes before the response arrives. */
-function reloadLookup(): AppThunk<Promise<void>> {
+/**
+ * Updates the displayed balances if a notice refers to one of them, unless the lookup changes
+ * before the response arrives.
+ */
+export function reloadLookup(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    const { lookup } = getState();
-    if (!lookup) {
+    const { lookup, pendingRedemptions } = getState();
+    const hasNotice = pendingRedemptions.notices.some(({ entitlementId }) =>
+      findEntitlement(lookup, entitlementId),
+    );
+    if (!lookup || !hasNotice) {
       return;
     }
-    const response = await services.entitlements.lookup(lookup.code);
-    if (getState().lookup === lookup) {
+    // After a failure, the next reconnection repeats the request.
+    const response = await services.entitlements.lookup(lookup.code).catch(() => null);
+    if (response && getState().lookup === lookup) {
       dispatch(lookupReloaded(response));
     }
   };

@@ -35,7 +35,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     <View
       style={[styles.column, { bottom, paddingHorizontal: isNarrow ? spacing.sm : spacing.card }]}
     >
-      <View role="tablist" style={[styles.bar, { backgroundColor: colors.tabBar }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, { backgroundColor: colors.tabBar, borderColor: colors.tabBarBorder }]}
+      >
         <SlidingIndicator
           selectedIndex={state.index}
           itemCount={state.routes.length}
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     height: sizes.tabBar,
     flexDirection: 'row',
     borderRadius: radius.full,
+    borderWidth: 1,
     boxShadow: shadows.floating,
   },
   indicator: { borderRadius: radius.full },

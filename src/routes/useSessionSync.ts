@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useForegroundEffect } from '../components/useForegroundEffect';
 import { useIsOffline } from '../components/useIsOffline';
 import { useAppDispatch } from '../redux/hooks';
-import { resolvePendingRedemptions } from '../redux/redemptionThunks';
+import { reloadLookup, resolvePendingRedemptions } from '../redux/redemptionThunks';
 import { fetchOperator } from '../redux/sessionSlice';
 
 /**
@@ -18,6 +18,7 @@ export function useSessionSync(): void {
     if (!isOffline) {
       void dispatch(fetchOperator());
       void dispatch(resolvePendingRedemptions());
+      void dispatch(reloadLookup());
     }
   }, [dispatch, isOffline]);
 

@@ -28,6 +28,8 @@ export const lightColors = {
   filledButtonText: '#FFFFFF',
   buttonIconBackground: 'rgba(255, 255, 255, 0.16)',
   tabBar: '#3D3531',
+  tabBarBorder: '#57504A',
+  selectedSegment: '#FFFFFF',
   tabIndicator: 'rgba(255, 255, 255, 0.18)',
   tabText: '#D6D3D1',
   selectedTabText: '#FFFFFF',
@@ -66,6 +68,7 @@ export const darkColors: Colors = {
   primaryButton: '#F5852E',
   filledButtonText: '#1C1917',
   tabBar: '#2E2A26',
+  selectedSegment: '#57504A',
   backgroundTint: '#C86800',
   backdrop: 'rgba(0, 0, 0, 0.68)',
 };

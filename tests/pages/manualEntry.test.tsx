@@ -100,3 +100,12 @@ test('retries the typed code after a failed lookup', async () => {
 
   expect(screen.getByText('Valid')).toBeOnTheScreen();
 });
+
+test('selects the code after a failed lookup', async () => {
+  const { api } = await renderManualEntry();
+  api.failNextRequest('GET /lookup');
+
+  await submitCode(SAMPLE_CODES.account);
+
+  expect(screen.getByLabelText('Customer code')).toHaveProp('selection', { start: 0, end: 12 });
+});

@@ -98,7 +98,7 @@ test('clears the list on blur', async () => {
 
   await selectTab('Scanner');
 
-  expect(store.getState().history.redemptions).toBeNull();
+  expect(store.getState().todayRedemptions.redemptions).toBeNull();
 });
 
 test('discards a response that arrives after blur', async () => {
@@ -109,5 +109,5 @@ test('discards a response that arrives after blur', async () => {
 
   await runAction(releaseResponse);
 
-  expect(store.getState().history.redemptions).toBeNull();
+  expect(store.getState().todayRedemptions.redemptions).toBeNull();
 });

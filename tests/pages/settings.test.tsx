@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { FakeApi } from '../../dev/fakeApi/FakeApi';
 import { SAMPLE_CODES } from '../../dev/sampleCodes';
@@ -99,6 +99,15 @@ describe('appearance', () => {
     await pressControl('radio', 'Dark');
 
     expect(screen.getByText('Rūta Kazlauskė')).toHaveStyle({ color: darkColors.text });
+  });
+
+  test('applies to native controls', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await renderSettings();
+
+    await pressControl('radio', 'Dark');
+
+    expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   });
 
   test('survives a restart', async () => {

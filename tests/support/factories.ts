@@ -13,3 +13,6 @@ export function createApiWithLastRedemption(createdAt: string) {
     lastRedemption: { id: 'earlier', createdAt, siteName: 'Kaunas North', operatorId: 'other' },
   });
 }
+
+/** Matches the label, code and a service name of the sample account. */
+export const CUSTOMER_DATA_PATTERN = /•••482|7K3M9Q2XH4TB|Premium car wash/;

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
@@ -16,7 +16,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextField } from '../../components/TextField';
 import { getValidationMessage } from '../../i18n/messages';
-import { useCodeLookup } from '../../redux/useCodeLookup';
+import { useCodeLookup } from '../../components/useCodeLookup';
 import { useBreakpoints } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { manualEntrySchema } from './manualEntrySchema';
@@ -26,15 +26,18 @@ export function ManualEntryScreen() {
   const { isLoading, errorCode, lookUpCode } = useCodeLookup();
   const { isNarrow } = useBreakpoints();
   const inputRef = useRef<TextInput>(null);
+  const [isCodeSelected, setIsCodeSelected] = useState(false);
 
   const form = useFormik({
     initialValues: { code: '' },
     validationSchema: manualEntrySchema,
     async onSubmit({ code }, { resetForm }) {
       const result = await lookUpCode(code.trim());
-      // An unrecognised code stays, so that the operator can correct a typing error.
       if (result.status === 'completed' && result.outcome !== 'UNRECOGNISED') {
         resetForm();
+      } else {
+        // The code stays for correction, selected so that a keyboard-mode scanner replaces it.
+        setIsCodeSelected(true);
       }
     },
   });
@@ -66,6 +69,10 @@ export function ManualEntryScreen() {
             error={form.touched.code ? getValidationMessage(t, form.errors.code) : undefined}
             characterCount={code.trim().length}
             autoFocus
+            selectTextOnFocus
+            selection={isCodeSelected ? { start: 0, end: code.length } : undefined}
+            onSelectionChange={() => setIsCodeSelected(false)}
+            onChange={() => setIsCodeSelected(false)}
             autoCapitalize="characters"
             autoComplete="off"
             enterKeyHint="go"

@@ -96,7 +96,7 @@ export function RedemptionsScreen() {
             <>
               <StatusMessage
                 icon={CloudCross}
-                tone="error"
+                tone="warning"
                 title={t('redemptions.loadFailed')}
                 body={errorMessage}
               />

@@ -3,6 +3,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { REDEMPTION_STATUSES } from '../../domain/redemptions';
+import { useBreakpoints } from '../../theme/layout';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -10,6 +11,7 @@ const ROW_OPACITIES = [1, 0.75, 0.5, 0.25];
 
 export function RedemptionsSkeleton() {
   const { t } = useTranslation();
+  const { isNarrow } = useBreakpoints();
 
   return (
     <View accessible role="progressbar" aria-label={t('redemptions.loading')} style={styles.list}>
@@ -23,7 +25,7 @@ export function RedemptionsSkeleton() {
       </Card>
       {ROW_OPACITIES.map((opacity) => (
         <Card key={opacity} style={[styles.row, { opacity }]}>
-          <Placeholder width={40} height={40} />
+          {!isNarrow && <Placeholder width={40} height={40} />}
           <View style={styles.texts}>
             <Placeholder width="80%" height={14} />
             <Placeholder width="50%" height={12} />

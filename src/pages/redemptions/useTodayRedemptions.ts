@@ -2,10 +2,15 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useForegroundEffect } from '../../components/useForegroundEffect';
-import { historyCleared, loadHistory, type HistoryState } from '../../redux/historySlice';
+import {
+  todayRedemptionsCleared,
+  loadTodayRedemptions,
+  type TodayRedemptionsState,
+} from '../../redux/todayRedemptionsSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { resolvePendingRedemptions } from '../../redux/redemptionThunks';
 
-type TodayRedemptions = Pick<HistoryState, 'redemptions' | 'errorCode'> & {
+type TodayRedemptions = Pick<TodayRedemptionsState, 'redemptions' | 'errorCode'> & {
   isRefreshing: boolean;
   loadList: () => void;
   refreshList: () => Promise<void>;
@@ -15,15 +20,18 @@ type TodayRedemptions = Pick<HistoryState, 'redemptions' | 'errorCode'> & {
 export function useTodayRedemptions(): TodayRedemptions {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const { redemptions, errorCode } = useAppSelector((state) => state.history);
+  const { redemptions, errorCode } = useAppSelector((state) => state.todayRedemptions);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const loadList = useCallback(() => dispatch(loadHistory()), [dispatch]);
+  const loadList = useCallback(() => {
+    void dispatch(resolvePendingRedemptions());
+    return dispatch(loadTodayRedemptions());
+  }, [dispatch]);
 
   useFocusEffect(
     useCallback(() => {
       void loadList();
-      return () => dispatch(historyCleared());
+      return () => dispatch(todayRedemptionsCleared());
     }, [dispatch, loadList]),
   );
 

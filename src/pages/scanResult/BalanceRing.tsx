@@ -54,7 +54,7 @@ function RingLabel({ entitlement: { rejectionCode, remainingUses } }: Props) {
   const isCapped = remainingUses > MAX_DISPLAYED_COUNT;
   return (
     <AppText
-      variant={isCapped ? 'chip' : 'subheading'}
+      variant={remainingUses >= 100 ? 'chip' : 'subheading'}
       color={rejectionCode ? 'textSecondary' : 'text'}
       allowFontScaling={false}
       style={tabularNumbers}

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { CloudCross, TickCircle, type IconComponent } from '../../components/icons';
+import { Clock, CloudCross, TickCircle, type IconComponent } from '../../components/icons';
 import type { Entitlement } from '../../domain/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectDateFormatter } from '../../redux/selectors';
+import { selectDateFormatter, selectOperator } from '../../redux/selectors';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -18,6 +18,7 @@ export function EntitlementActivity({ entitlement: { id, lastRedemption } }: Pro
   const { t } = useTranslation();
   const { formatLastRedemption } = useEntitlementText();
   const { isToday } = useAppSelector(selectDateFormatter);
+  const operator = useAppSelector(selectOperator);
   const isUnconfirmed = useAppSelector(
     (state) =>
       id in state.pendingRedemptions.byEntitlementId &&
@@ -28,8 +29,13 @@ export function EntitlementActivity({ entitlement: { id, lastRedemption } }: Pro
     return <ActivityLabel tone="warning" icon={CloudCross} text={t('entitlement.unconfirmed')} />;
   }
   if (lastRedemption && isToday(lastRedemption.createdAt)) {
+    const isOwnRedemption = lastRedemption.operatorId === operator.id;
     return (
-      <ActivityLabel tone="success" icon={TickCircle} text={formatLastRedemption(lastRedemption)} />
+      <ActivityLabel
+        tone={isOwnRedemption ? 'success' : 'warning'}
+        icon={isOwnRedemption ? TickCircle : Clock}
+        text={formatLastRedemption(lastRedemption)}
+      />
     );
   }
   return null;

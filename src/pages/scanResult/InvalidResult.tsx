@@ -17,16 +17,23 @@ import { useBreakpoints } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { getNextStep } from './nextStep';
 import { OutcomeBanner } from './OutcomeBanner';
+import { UnconfirmedRedemptionNotice } from './UnconfirmedRedemptionNotice';
 
 type Props = { outcome: Exclude<LookupOutcome, 'VALID'>; code: string; response: LookupResponse };
 
 export function InvalidResult({ outcome, code, response }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow } = useBreakpoints();
+  const { isNarrow, isShort } = useBreakpoints();
   const dates = useAppSelector(selectDateFormatter);
   const { usedAt, usedSite, expiresAt } = response;
-  const nextStep = t(`result.nextStep.${getNextStep(response)}`);
+  const { byEntitlementId, notices } = useAppSelector((state) => state.pendingRedemptions);
+  const mayBeUnconfirmed = outcome === 'ALREADY_USED' && Object.keys(byEntitlementId).length > 0;
+  // The notice of the redemption that used this ticket already states the next step.
+  const hasNotice = notices.some(
+    ({ createdAt }) => usedAt && Date.parse(createdAt) === Date.parse(usedAt),
+  );
+  const nextStep = hasNotice ? undefined : t(`result.nextStep.${getNextStep(response)}`);
 
   function formatUsedAt(timestamp: string): string {
     const day = dates.isToday(timestamp) ? t('result.today') : dates.formatSiteDate(timestamp);
@@ -40,6 +47,7 @@ export function InvalidResult({ outcome, code, response }: Props) {
         subtitle={t(`result.description.${outcome}`)}
         announcementSuffix={nextStep}
       />
+      {mayBeUnconfirmed && <UnconfirmedRedemptionNotice />}
       <ListCard>
         {usedAt && (
           <ListRow
@@ -61,18 +69,26 @@ export function InvalidResult({ outcome, code, response }: Props) {
           />
         )}
         {outcome === 'UNRECOGNISED' && (
-          <ListRow variant="detail" icon={Barcode} label={t('result.code')} value={code} />
+          <ListRow
+            variant="detail"
+            icon={Barcode}
+            label={t('result.code')}
+            value={code}
+            valueLineLimit={1}
+          />
         )}
       </ListCard>
-      <Card accessible style={styles.nextStep}>
-        {!isNarrow && <IconTile icon={MessageText1} />}
-        <View style={styles.nextStepTexts}>
-          <AppText variant="label" color="textSecondary">
-            {t('result.nextStepLabel')}
-          </AppText>
-          <AppText variant="callout">{nextStep}</AppText>
-        </View>
-      </Card>
+      {nextStep && (
+        <Card accessible style={[styles.nextStep, isShort && styles.shortNextStep]}>
+          {!isNarrow && <IconTile icon={MessageText1} />}
+          <View style={styles.nextStepTexts}>
+            <AppText variant="label" color="textSecondary">
+              {t('result.nextStepLabel')}
+            </AppText>
+            <AppText variant="callout">{nextStep}</AppText>
+          </View>
+        </Card>
+      )}
       {outcome === 'UNRECOGNISED' && (
         <View style={styles.manualEntry}>
           <SecondaryButton
@@ -88,6 +104,7 @@ export function InvalidResult({ outcome, code, response }: Props) {
 
 const styles = StyleSheet.create({
   nextStep: { flexDirection: 'row', gap: spacing.gap },
+  shortNextStep: { paddingVertical: 10 },
   nextStepTexts: { flex: 1, gap: spacing.xxs },
   manualEntry: { marginTop: 'auto' },
 });

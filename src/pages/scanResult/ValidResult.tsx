@@ -15,13 +15,14 @@ import {
 } from '../../domain/entitlements';
 import type { LookupResponse } from '../../domain/types';
 import { hideToast } from '../../feedback/toast';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { openConfirmation } from '../../redux/redemptionThunks';
 import { spacing } from '../../theme/metrics';
 import { EntitlementCard } from './EntitlementCard';
 import { getNextStep } from './nextStep';
 import { NothingToRedeemCard } from './NothingToRedeemCard';
 import { OutcomeBanner } from './OutcomeBanner';
+import { UnconfirmedRedemptionNotice } from './UnconfirmedRedemptionNotice';
 
 type Props = { customerLabel: string; response: LookupResponse; isRepeatedTap: () => boolean };
 
@@ -30,8 +31,18 @@ export function ValidResult({ customerLabel, response, isRepeatedTap }: Props) {
   const dispatch = useAppDispatch();
   const { entitlements, ticketEntitlementId } = response;
   const [selectedKind, setSelectedKind] = useState(getInitialKind(entitlements));
+  const { byEntitlementId, notices } = useAppSelector((state) => state.pendingRedemptions);
+  // A disabled card offers no retry for its unconfirmed redemption.
+  const needsCheck = entitlements.some(
+    (entitlement) => entitlement.id in byEntitlementId && !isRedeemable(entitlement),
+  );
+  const hasNotice = entitlements.some(({ id }) =>
+    notices.some(({ entitlementId }) => entitlementId === id),
+  );
   // Fixed at the lookup: redeeming the last use is a success, and must not raise this warning.
-  const [hadNothingToRedeem] = useState(!entitlements.some(isRedeemable));
+  const [hadNothingToRedeem] = useState(
+    !entitlements.some(isRedeemable) && !needsCheck && !hasNotice,
+  );
   const hasEntitlements = entitlements.length > 0;
   const visibleEntitlements = entitlements.filter(({ kind }) => kind === selectedKind);
 
@@ -54,6 +65,7 @@ export function ValidResult({ customerLabel, response, isRepeatedTap }: Props) {
       {hadNothingToRedeem && (
         <NothingToRedeemCard nextStep={t(`result.nextStep.${getNextStep(response)}`)} />
       )}
+      {needsCheck && <UnconfirmedRedemptionNotice />}
       {hasEntitlements && (
         <SegmentedControl
           role="tablist"

@@ -71,7 +71,9 @@ export function CameraOverlay({
                 <View>
                   <Location size={18} variant="Bold" color={cameraColors.foreground} />
                 </View>
-                <AppText variant="bodyStrong">{site.name}</AppText>
+                <AppText variant="bodyStrong" numberOfLines={2}>
+                  {site.name}
+                </AppText>
               </View>
               <IconButton
                 label={t('scanner.torch')}

@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 type Props = {
@@ -16,6 +16,8 @@ type Props = {
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'code128', 'ean13', 'upc_a'] };
 
 export function CameraPreview({ ref, isTorchOn, onScan, onMountError }: Props) {
+  // iOS ignores `enableTorch` until the capture session has started.
+  const [isCameraReady, setIsCameraReady] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
@@ -24,7 +26,8 @@ export function CameraPreview({ ref, isTorchOn, onScan, onMountError }: Props) {
       <CameraView
         ref={ref}
         facing="back"
-        enableTorch={isTorchOn}
+        enableTorch={isTorchOn && isCameraReady}
+        onCameraReady={() => setIsCameraReady(true)}
         barcodeScannerSettings={BARCODE_SETTINGS}
         onBarcodeScanned={onScan}
         onMountError={onMountError}

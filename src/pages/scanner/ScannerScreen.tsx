@@ -20,9 +20,10 @@ export function ScannerScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // Controls only the banner: the state can be stale on iOS, so a lookup is attempted regardless.
   const isOffline = useIsOffline();
   const { accessStatus, requestAccess } = useCameraAccess();
-  const { cameraRef, isLoading, errorCode, handleScan, retryLookup } = useCodeScanner(isOffline);
+  const { cameraRef, isLoading, errorCode, handleScan, retryLookup } = useCodeScanner();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasMountError, setHasMountError] = useState(false);
 

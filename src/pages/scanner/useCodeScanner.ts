@@ -4,7 +4,7 @@ import { useCallback, useRef, type RefObject } from 'react';
 
 import type { ApiErrorCode } from '../../domain/errors';
 import { playHaptic } from '../../feedback/haptics';
-import { useCodeLookup } from '../../redux/useCodeLookup';
+import { useCodeLookup } from '../../components/useCodeLookup';
 
 const SCAN_DEBOUNCE_MS = 3_000;
 
@@ -22,22 +22,22 @@ function getScannedText({ raw, data }: BarcodeScanningResult): string {
 }
 
 /** The camera calls `handleScan` on every frame, between renders, so its guards read refs. */
-export function useCodeScanner(isOffline: boolean): CodeScanner {
+export function useCodeScanner(): CodeScanner {
   const { isLoading, errorCode, hasActiveLookup, lookUpCode } = useCodeLookup();
   const cameraRef = useRef<CameraView>(null);
-  const isEnabledRef = useRef(false);
+  const isFocusedRef = useRef(false);
   const lastCodeRef = useRef('');
   const debounceStartRef = useRef(0);
 
   useFocusEffect(
     useCallback(() => {
-      isEnabledRef.current = !isOffline;
+      isFocusedRef.current = true;
       // The last code is often still in view when the operator returns.
       debounceStartRef.current = Date.now();
       return () => {
-        isEnabledRef.current = false;
+        isFocusedRef.current = false;
       };
-    }, [isOffline]),
+    }, []),
   );
 
   async function lookUpLastCode(): Promise<void> {
@@ -53,7 +53,7 @@ export function useCodeScanner(isOffline: boolean): CodeScanner {
     const code = getScannedText(result);
     const isDebounced =
       code === lastCodeRef.current && Date.now() - debounceStartRef.current < SCAN_DEBOUNCE_MS;
-    if (!isEnabledRef.current || hasActiveLookup() || isDebounced) {
+    if (!isFocusedRef.current || hasActiveLookup() || isDebounced) {
       return;
     }
     lastCodeRef.current = code;

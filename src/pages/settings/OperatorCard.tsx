@@ -10,11 +10,11 @@ import { useTheme } from '../../theme/ThemeProvider';
 type Props = { displayName: string; siteName: string };
 
 function getInitials(displayName: string): string {
-  const words = displayName.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(([initial]) => initial)
-    .join('')
-    .toUpperCase();
+  const [firstInitial, ...otherInitials] = displayName
+    .trim()
+    .split(/\s+/)
+    .map(([initial]) => initial);
+  return [firstInitial, otherInitials.pop()].join('').toUpperCase();
 }
 
 export function OperatorCard({ displayName, siteName }: Props) {

@@ -74,7 +74,7 @@ export function SignInForm() {
       />
       {errorCode && (
         <Notice
-          tone={errorCode === 'INVALID_TOKEN' ? 'warning' : 'error'}
+          tone={errorCode === 'INVALID_TOKEN' || errorCode === 'NETWORK' ? 'warning' : 'error'}
           title={getErrorMessage(t, errorCode)}
         />
       )}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SAMPLE_CODES } from '../../../dev/sampleCodes';
 import { pressButton, runAction, selectTab } from '../../support/actions';
@@ -140,6 +141,29 @@ describe('dismissal', () => {
     expect(screen.getByText('Scan result')).toBeOnTheScreen();
   });
 
+  test.each(['sheetBackdrop', 'sheetDrag'])(
+    'closes the sheet on the gesture %s',
+    async (testId) => {
+      await renderConfirmSheet();
+
+      await runAction(() =>
+        fireGestureHandler(getByGestureTestId(testId), [{ translationY: 200 }]),
+      );
+
+      expect(screen.queryByText('Confirm redemption')).not.toBeOnTheScreen();
+    },
+  );
+
+  test('disables the swipe-back gesture while the sheet is open', async () => {
+    await renderConfirmSheet();
+
+    const [scene] = screen.UNSAFE_root.findAll(
+      (node: { props: { descriptor?: { route: { name: string } } } }) =>
+        node.props.descriptor?.route.name === 'ScanResult',
+    );
+    expect(scene.props.descriptor.options.gestureEnabled).toBe(false);
+  });
+
   test('is blocked while the request is in flight', async () => {
     const { api } = await renderConfirmSheet();
     api.delayNextResponse('POST /redemptions');
@@ -147,7 +171,7 @@ describe('dismissal', () => {
 
     await pressHardwareBack();
 
-    expect(screen.getByRole('button', { name: 'Confirm' })).toBeBusy();
+    expect(screen.getByLabelText('Confirm')).toBeBusy();
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   });
 });

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { notificationAsync } from 'expo-haptics';
+import { impactAsync, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { FakeApi } from '../../../dev/fakeApi/FakeApi';
 import { SAMPLE_CODES } from '../../../dev/sampleCodes';
+import { lightColors } from '../../../src/theme/colors';
 import { pressButton, selectTab } from '../../support/actions';
-import { createApiWithEntitlement, createApiWithLastRedemption } from '../../support/factories';
+import {
+  createApiWithEntitlement,
+  createApiWithLastRedemption,
+  CUSTOMER_DATA_PATTERN,
+} from '../../support/factories';
 import { renderScanResult } from '../../support/renderApp';
 
 describe('outcome', () => {
@@ -170,7 +175,21 @@ test.each(['Scan next', 'Back'])(
 
     await pressButton(buttonName);
 
-    expect(JSON.stringify(store.getState())).not.toMatch(/482|7K3M9Q2XH4TB|wash/i);
+    expect(JSON.stringify(store.getState())).not.toMatch(CUSTOMER_DATA_PATTERN);
     expect(screen.queryByText(/Premium car wash/)).not.toBeOnTheScreen();
   },
 );
+
+test('plays a heavy impact for an expired code', async () => {
+  await renderScanResult(SAMPLE_CODES.expiredTicket);
+
+  expect(impactAsync).toHaveBeenLastCalledWith('heavy');
+});
+
+test("shows another operator's redemption as a warning", async () => {
+  const api = createApiWithLastRedemption('2027-01-09T12:00:00Z');
+
+  await renderScanResult(SAMPLE_CODES.account, { api });
+
+  expect(screen.getByText(/Kaunas North/)).toHaveStyle({ color: lightColors.warning });
+});

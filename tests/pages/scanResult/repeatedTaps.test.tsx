@@ -1,15 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressButton, runAction } from '../../support/actions';
 import { renderConfirmSheet, renderScanResult } from '../../support/renderApp';
 
 const CONFIRM_POSITION = { pageX: 195, pageY: 730 };
 
-/** Sends the capture phase of the touch, which `userEvent.press` omits, and then presses. */
-async function tapButton(name: string, { position = CONFIRM_POSITION, delayMs = 200 } = {}) {
-  await advanceTime(delayMs);
+/** Sends the capture phase of a touch, which `userEvent.press` omits. */
+function startTouch(position: typeof CONFIRM_POSITION) {
   const title = screen.getByText('Scan result', { includeHiddenElements: true });
   fireEvent(title, 'startShouldSetResponderCapture', { nativeEvent: position });
+}
+
+async function tapButton(name: string, { position = CONFIRM_POSITION, delayMs = 200 } = {}) {
+  await advanceTime(delayMs);
+  startTouch(position);
   await pressButton(name);
 }
 
@@ -64,4 +69,14 @@ test('accepts an activation without a touch after an ignored tap', async () => {
   await pressButton('Confirm');
 
   expect(api.countRequests('POST /redemptions')).toBe(1);
+});
+
+test('keeps the sheet open when the second tap lands on the backdrop', async () => {
+  await renderScanResult();
+  await tapButton('Premium car wash');
+  startTouch(CONFIRM_POSITION);
+
+  await runAction(() => fireGestureHandler(getByGestureTestId('sheetBackdrop')));
+
+  expect(screen.getByText('Confirm redemption')).toBeOnTheScreen();
 });

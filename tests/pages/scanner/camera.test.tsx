@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Linking, StatusBar } from 'react-native';
 
 import { SAMPLE_CODES } from '../../../dev/sampleCodes';
 import {
@@ -11,6 +12,20 @@ import {
 } from '../../support/actions';
 import { fakeCamera, PERMISSIONS } from '../../support/fakeCamera';
 import { renderSignedInApp } from '../../support/renderApp';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+test('keeps the screen awake', async () => {
+  await renderSignedInApp();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('uses a light status bar over the camera', async () => {
+  await renderSignedInApp();
+
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1)?.props.barStyle).toBe('light-content');
+});
 
 test('requests UPC-A together with the three supported formats', async () => {
   await renderSignedInApp();

@@ -83,10 +83,11 @@ export function ConfirmSheet({ confirmation, entitlement, customerLabel, isRepea
 
   return (
     <BottomSheet
-      title={t('confirm.title')}
+      title={t(canSubmit ? 'confirm.title' : 'confirm.failedTitle')}
       isDismissible={!isSubmitting}
       actions={actions}
       onDismiss={dismissSheet}
+      onBackdropTap={() => !isRepeatedTap() && dismissSheet()}
     >
       {/* On a short screen the content can scroll, so the notice comes first. */}
       {isShort && notice}
@@ -98,7 +99,7 @@ export function ConfirmSheet({ confirmation, entitlement, customerLabel, isRepea
             {customerLabel}
           </AppText>
         </View>
-        <Chip label={t('confirm.quantity')} />
+        {canSubmit && <Chip label={t('confirm.quantity')} />}
       </View>
       {canSubmit && <BalancePreview remainingUses={entitlement.remainingUses} />}
       {!isShort && notice}

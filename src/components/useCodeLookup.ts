@@ -4,10 +4,10 @@ import { useCallback, useRef, useState } from 'react';
 import { getErrorCode, type ApiErrorCode } from '../domain/errors';
 import type { LookupOutcome, LookupResponse } from '../domain/types';
 import { playHaptic } from '../feedback/haptics';
-import type { AppThunk } from './createStore';
-import { useAppDispatch } from './hooks';
-import { lookupReceived } from './lookupSlice';
-import { resolvePendingRedemptions } from './redemptionThunks';
+import type { AppThunk } from '../redux/createStore';
+import { useAppDispatch } from '../redux/hooks';
+import { lookupReceived } from '../redux/lookupSlice';
+import { resolvePendingRedemptions } from '../redux/redemptionThunks';
 
 type LookupResult =
   { status: 'completed'; outcome: LookupOutcome } | { status: 'failed' } | { status: 'discarded' };

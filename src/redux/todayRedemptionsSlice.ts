@@ -4,36 +4,36 @@ import type { ApiErrorCode } from '../domain/errors';
 import type { Redemption } from '../domain/types';
 import { createAppAsyncThunk } from './createAppAsyncThunk';
 
-export type HistoryState = {
+export type TodayRedemptionsState = {
   /** The request in flight. A response to any other request is discarded. */
   requestId: string | null;
   redemptions: Redemption[] | null;
   errorCode: ApiErrorCode | null;
 };
 
-const initialState: HistoryState = { requestId: null, redemptions: null, errorCode: null };
+const initialState: TodayRedemptionsState = { requestId: null, redemptions: null, errorCode: null };
 
-export const loadHistory = createAppAsyncThunk('history/load', (_, { extra }) =>
+export const loadTodayRedemptions = createAppAsyncThunk('todayRedemptions/load', (_, { extra }) =>
   extra.redemptions.listToday(),
 );
 
-const historySlice = createSlice({
-  name: 'history',
+const todayRedemptionsSlice = createSlice({
+  name: 'todayRedemptions',
   initialState,
-  reducers: { historyCleared: () => initialState },
+  reducers: { todayRedemptionsCleared: () => initialState },
   extraReducers: (builder) => {
     builder
-      .addCase(loadHistory.pending, (state, { meta }) => {
+      .addCase(loadTodayRedemptions.pending, (state, { meta }) => {
         state.requestId = meta.requestId;
         state.errorCode = null;
       })
-      .addCase(loadHistory.fulfilled, (state, { meta, payload }) => {
+      .addCase(loadTodayRedemptions.fulfilled, (state, { meta, payload }) => {
         if (state.requestId === meta.requestId) {
           state.requestId = null;
           state.redemptions = payload;
         }
       })
-      .addCase(loadHistory.rejected, (state, { meta, error }) => {
+      .addCase(loadTodayRedemptions.rejected, (state, { meta, error }) => {
         if (state.requestId === meta.requestId) {
           state.requestId = null;
           state.errorCode = error.code;
@@ -42,5 +42,5 @@ const historySlice = createSlice({
   },
 });
 
-export const { historyCleared } = historySlice.actions;
-export const historyReducer = historySlice.reducer;
+export const { todayRedemptionsCleared } = todayRedemptionsSlice.actions;
+export const todayRedemptionsReducer = todayRedemptionsSlice.reducer;
