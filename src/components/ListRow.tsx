@@ -10,7 +10,7 @@ type Props = {
   icon: IconComponent;
   label: string;
   value?: string;
-  valueLineLimit?: number;
+  isSingleLine?: boolean;
   variant?: keyof typeof VARIANT_COLORS;
   onPress?: () => void;
 };
@@ -28,7 +28,7 @@ export function ListRow({
   icon: Icon,
   label,
   value,
-  valueLineLimit,
+  isSingleLine,
   variant = 'default',
   onPress,
 }: Props) {
@@ -38,12 +38,20 @@ export function ListRow({
   const content = (
     <>
       <Icon size={ICON_SIZE} color={colors[colorNames.icon]} />
-      <View style={styles.texts}>
-        <AppText variant="rowLabel" color={colorNames.label}>
+      <View style={[styles.texts, isSingleLine && styles.singleLine]}>
+        <AppText
+          variant="rowLabel"
+          color={colorNames.label}
+          style={isSingleLine && styles.singleLineLabel}
+        >
           {label}
         </AppText>
         {value !== undefined && (
-          <AppText variant="callout" color={colorNames.value} numberOfLines={valueLineLimit}>
+          <AppText
+            variant="callout"
+            color={colorNames.value}
+            numberOfLines={isSingleLine ? 1 : undefined}
+          >
             {value}
           </AppText>
         )}
@@ -75,6 +83,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.gap,
   },
+  singleLine: { flexWrap: 'nowrap' },
+  singleLineLabel: { flexShrink: 0 },
   texts: {
     flex: 1,
     flexDirection: 'row',

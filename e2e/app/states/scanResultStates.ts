@@ -1,7 +1,7 @@
 import type { LookupResponse } from '../../../src/domain/types';
 import { EXPRESS_WASH, PREMIUM_WASH, VACUUM } from '../../support/catalogue';
 import { getDate } from '../../support/dates';
-import { editResponse, interceptRequests } from '../support/network';
+import { abortRequest, dropResponse, editResponse, interceptRequests } from '../support/network';
 import type { AppStates, StateContext } from './AppState';
 import { LONG_NAME_PURCHASE, MIXED_PURCHASES } from './purchases';
 import {
@@ -81,6 +81,21 @@ export const scanResultStates: AppStates = {
   'already used': async (context) => {
     const { code } = await context.accounts.createTicket({ ...EXPRESS_WASH, usedCount: 1 });
     await openScanResult(context, code);
+  },
+
+  'already used with an unconfirmed redemption': async (context) => {
+    const { app, t } = context;
+    const { code } = await context.accounts.createTicket(EXPRESS_WASH);
+    await openScanResult(context, code);
+    await selectService(context, EXPRESS_WASH);
+    await interceptRequests(app.page, '/redemptions', dropResponse, { times: 1 });
+    await app.page.route('**/redemptions/*', abortRequest);
+    await app.getButton(t('confirm.submit')).tap();
+    await app.getText(t('confirm.networkTitle')).waitFor();
+    await app.getButton(t('common.cancel')).tap();
+    await app.getButton(t('result.scanNext')).tap();
+    await app.enterCode(code);
+    await app.getText(t('unconfirmedNotice.title')).waitFor();
   },
 
   expired: async (context) => {

@@ -74,7 +74,7 @@ export function InvalidResult({ outcome, code, response }: Props) {
             icon={Barcode}
             label={t('result.code')}
             value={code}
-            valueLineLimit={1}
+            isSingleLine
           />
         )}
       </ListCard>

@@ -158,10 +158,9 @@ describe('dismissal', () => {
     await renderConfirmSheet();
 
     const [scene] = screen.UNSAFE_root.findAll(
-      (node: { props: { descriptor?: { route: { name: string } } } }) =>
-        node.props.descriptor?.route.name === 'ScanResult',
+      (node) => node.props.descriptor?.route.name === 'ScanResult',
     );
-    expect(scene.props.descriptor.options.gestureEnabled).toBe(false);
+    expect(scene?.props.descriptor.options.gestureEnabled).toBe(false);
   });
 
   test('is blocked while the request is in flight', async () => {
