@@ -1,5 +1,6 @@
 """PostgreSQL connection pools and sessions."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -10,8 +11,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 READ_POOL_SIZE = 6
 WRITE_POOL_SIZE = 10
 
-# A request waits for the pool, then for a connection or a row lock. The sum stays below the
-# phone app's 10 s deadline.
+# A request waits for the pool, then for a connection or a row lock. These limits end a wait
+# before the request's own deadline does.
 POOL_TIMEOUT_SECONDS = 4
 CONNECT_TIMEOUT_SECONDS = 2
 LOCK_TIMEOUT_MS = 2500
@@ -57,6 +58,8 @@ class Database:
         self.write_engine = _create_engine(
             database_url, pool_size=WRITE_POOL_SIZE, isolation_level="READ COMMITTED"
         )
+        self._read_checkout_lock = asyncio.Lock()
+        self._write_checkout_lock = asyncio.Lock()
 
     def create_read_session(self) -> AsyncSession:
         """Return a session in autocommit mode, which saves BEGIN and ROLLBACK round trips."""
@@ -64,6 +67,15 @@ class Database:
 
     def create_write_session(self) -> AsyncSession:
         return AsyncSession(self.write_engine, expire_on_commit=False)
+
+    async def acquire_connection(self, session: AsyncSession) -> None:
+        """Give session its connection in order of arrival.
+
+        The pool lets a new request overtake waiting ones, some of which then time out under load.
+        """
+        is_read = session.bind is self.read_engine
+        async with self._read_checkout_lock if is_read else self._write_checkout_lock:
+            await session.connection()
 
     async def close(self) -> None:
         await self.read_engine.dispose()

@@ -26,15 +26,10 @@ def create_app() -> Starlette:
     settings = load_settings(Settings)
     configure_logging()
     app = build_app(Resources(settings, Database(settings.database_url)))
-    _tune_garbage_collector()
-    return app
-
-
-def _tune_garbage_collector() -> None:
-    """Stop scanning the objects of start-up, and let most of a request's objects die unscanned."""
+    # Exclude the objects of start-up from garbage collections, which pause every request.
     gc.collect()
     gc.freeze()
-    gc.set_threshold(20_000)
+    return app
 
 
 def build_app(resources: Resources) -> Starlette:

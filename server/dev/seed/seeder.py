@@ -54,7 +54,7 @@ class Seeder:
         operator = await operators.create_operator(
             self.session, actor=self.actor, data=data, now=self.now
         )
-        return OperatorContext(operator, site, self.organisation)
+        return OperatorContext(operator, site)
 
     async def create_customer(self, external_id: str) -> Customer:
         data = customers.CustomerInput(external_id=external_id)

@@ -1,7 +1,9 @@
+import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
 from httpx2 import ASGITransport, AsyncClient
+from sqlmodel import select
 
 from tests.support.requests import get_error, post_redemption
 from tikra.database import WRITE_POOL_SIZE, open_database
@@ -75,3 +77,20 @@ async def test_exhausted_pool_gives_503(client, database, entitlement):
         response = await post_redemption(client, entitlement)
 
     assert get_error(response) == UNAVAILABLE
+
+
+async def test_connections_are_granted_in_order_of_arrival(database):
+    request_count = WRITE_POOL_SIZE * 5
+    indexes = iter(range(request_count))
+    granted_indexes = []
+
+    async def send_requests():
+        for index in indexes:
+            async with database.create_write_session() as session:
+                await database.acquire_connection(session)
+                granted_indexes.append(index)
+                await session.exec(select(1))
+
+    await asyncio.gather(*(send_requests() for _ in range(WRITE_POOL_SIZE * 2)))
+
+    assert granted_indexes == list(range(request_count))

@@ -184,9 +184,7 @@ class Factory:
         entitlement = entitlement or await self.create_entitlement()
         outcome = await self.call_service(
             redemptions.redeem_entitlement,
-            context=sessions.OperatorContext(
-                operator or self.operator, site or self.site, self.organisation
-            ),
+            context=sessions.OperatorContext(operator or self.operator, site or self.site),
             redemption_id=redemption_id or uuid4(),
             entitlement_id=entitlement.id,
             now=now,

@@ -1,12 +1,13 @@
 """Entitlements as they stand at request time."""
 
-from collections.abc import Mapping
-from datetime import datetime, timedelta
-from typing import NamedTuple
+from collections.abc import Iterable
+from datetime import datetime
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import true
-from sqlmodel import bindparam, col, exists, or_, select
+from sqlalchemy import ColumnElement, true
+from sqlalchemy.orm import aliased
+from sqlmodel import bindparam, col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -29,8 +30,6 @@ from tikra.services.redeemability import (
 )
 from tikra.services.redemption_history import STATUS_CONDITIONS
 
-ENDED_ENTITLEMENT_VISIBILITY = timedelta(days=30)
-
 
 class LastRedemption(NamedTuple):
     id: UUID
@@ -48,12 +47,14 @@ class Balance(NamedTuple):
     last_redemption: LastRedemption | None
 
 
-_BalanceSelect = Select[Entitlement, bool, UUID, datetime, str, UUID]
+# The entitlement, whether it has a used ticket, and the fields of LastRedemption or four nulls.
+BalanceRow = tuple[Entitlement, bool, UUID, datetime, str, UUID]
 
+_TICKET = aliased(CustomerCode)
 _HAS_USED_TICKET = exists().where(
-    col(CustomerCode.entitlement_id) == Entitlement.id, col(CustomerCode.status) == CodeStatus.USED
+    col(_TICKET.entitlement_id) == Entitlement.id, col(_TICKET.status) == CodeStatus.USED
 )
-_LAST_REDEMPTION = (
+LAST_REDEMPTION = (
     select(Redemption.id, Redemption.created_at, Site.name, Redemption.operator_id)
     .join(Site)
     .where(
@@ -63,20 +64,22 @@ _LAST_REDEMPTION = (
     .limit(1)
     .lateral()
 )
-_SELECT_BALANCES = _BalanceSelect(Entitlement, _HAS_USED_TICKET, _LAST_REDEMPTION).outerjoin_from(
-    Entitlement, _LAST_REDEMPTION, true()
+# Selects a BalanceRow, in a statement that has an outer join to LAST_REDEMPTION.
+BALANCE_COLUMNS: tuple[type[Entitlement] | ColumnElement[Any], ...] = (
+    Entitlement,
+    _HAS_USED_TICKET,
+    *LAST_REDEMPTION.columns,
 )
+EARLIEST_EXPIRY_FIRST = (
+    col(Entitlement.valid_until),
+    col(Entitlement.created_at),
+    col(Entitlement.id),
+)
+
+_SELECT_BALANCES = Select[Entitlement, bool, UUID, datetime, str, UUID](
+    *BALANCE_COLUMNS
+).outerjoin_from(Entitlement, LAST_REDEMPTION, true())
 _SELECT_ONE_BALANCE = _SELECT_BALANCES.where(col(Entitlement.id) == bindparam("entitlement_id"))
-_SELECT_CUSTOMER_BALANCES = _SELECT_BALANCES.where(
-    col(Entitlement.customer_id) == bindparam("customer_id")
-).order_by(col(Entitlement.valid_until), col(Entitlement.created_at), col(Entitlement.id))
-_SELECT_RECENT_BALANCES = _SELECT_CUSTOMER_BALANCES.where(
-    col(Entitlement.valid_until) >= bindparam("cutoff"),
-    or_(
-        col(Entitlement.exhausted_at).is_(None),
-        col(Entitlement.exhausted_at) >= bindparam("cutoff"),
-    ),
-)
 
 
 def build_balance(
@@ -99,35 +102,8 @@ def build_balance(
     )
 
 
-async def get_balance(session: AsyncSession, *, entitlement: Entitlement, now: datetime) -> Balance:
-    parameters = {"entitlement_id": entitlement.id}
-    [balance] = await _load_balances(session, _SELECT_ONE_BALANCE, parameters, now)
-    return balance
-
-
-async def list_balances(
-    session: AsyncSession, *, customer: Customer, now: datetime
-) -> list[Balance]:
-    """Return all of the customer's balances: redeemable first, then earliest expiry first."""
-    parameters = {"customer_id": customer.id}
-    return await _load_balances(session, _SELECT_CUSTOMER_BALANCES, parameters, now)
-
-
-async def list_recent_balances(
-    session: AsyncSession, *, customer: Customer, now: datetime
-) -> list[Balance]:
-    """Like list_balances, without those that ended over ENDED_ENTITLEMENT_VISIBILITY ago."""
-    parameters = {"customer_id": customer.id, "cutoff": now - ENDED_ENTITLEMENT_VISIBILITY}
-    return await _load_balances(session, _SELECT_RECENT_BALANCES, parameters, now)
-
-
-async def _load_balances(
-    session: AsyncSession,
-    statement: _BalanceSelect,
-    parameters: Mapping[str, object],
-    now: datetime,
-) -> list[Balance]:
-    rows = await session.exec(statement, params=parameters)
+def build_balances(rows: Iterable[BalanceRow], *, now: datetime) -> list[Balance]:
+    """Return the redeemable balances first, and otherwise keep the order of rows."""
     balances = [
         build_balance(
             entitlement,
@@ -142,3 +118,17 @@ async def _load_balances(
         for entitlement, has_used_ticket, redemption_id, redeemed_at, site_name, operator_id in rows
     ]
     return sorted(balances, key=lambda balance: balance.rejection_code is not None)
+
+
+async def get_balance(session: AsyncSession, *, entitlement: Entitlement, now: datetime) -> Balance:
+    rows = await session.exec(_SELECT_ONE_BALANCE, params={"entitlement_id": entitlement.id})
+    [balance] = build_balances(rows, now=now)
+    return balance
+
+
+async def list_balances(
+    session: AsyncSession, *, customer: Customer, now: datetime
+) -> list[Balance]:
+    """Return all of the customer's balances: redeemable first, then earliest expiry first."""
+    statement = _SELECT_BALANCES.where(Entitlement.customer_id == customer.id)
+    return build_balances(await session.exec(statement.order_by(*EARLIEST_EXPIRY_FIRST)), now=now)

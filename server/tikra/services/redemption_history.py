@@ -127,7 +127,7 @@ async def list_operator_redemptions_today(
     timezone = context.site.timezone
     today = get_local_date(now, timezone)
     filters = RedemptionFilter(
-        organisation_id=context.organisation.id,
+        organisation_id=context.operator.organisation_id,
         operator_id=context.operator.id,
         created_from=get_day_start(today, timezone),
         created_before=get_next_day_start(today, timezone),

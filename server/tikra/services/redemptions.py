@@ -44,7 +44,7 @@ async def redeem_entitlement(
     entitlement = await get_row(
         session,
         Entitlement,
-        organisation_id=context.organisation.id,
+        organisation_id=context.operator.organisation_id,
         row_id=entitlement_id,
         lock=True,
     )

@@ -15,7 +15,6 @@ from tikra.services.tokens import SESSION_LIFETIME
 class OperatorContext(NamedTuple):
     operator: Operator
     site: Site
-    organisation: Organisation
 
 
 class AdministratorContext(NamedTuple):
@@ -27,10 +26,9 @@ _IS_SESSION_OPEN = and_(
     col(AuthSession.ended_at).is_(None), col(AuthSession.expires_at) > bindparam("now")
 )
 _SELECT_OPERATOR_SESSION = (
-    select(Operator, Site, Organisation, _IS_SESSION_OPEN)
+    select(Operator, Site, _IS_SESSION_OPEN)
     .join_from(AuthSession, Operator)
     .join_from(Operator, Site)
-    .join_from(Operator, Organisation)
     .where(col(AuthSession.id) == bindparam("session_id"))
 )
 _SELECT_ADMINISTRATOR_SESSION = (
@@ -60,9 +58,9 @@ async def authenticate_operator(
     row = (await session.exec(_SELECT_OPERATOR_SESSION, params=parameters)).one_or_none()
     if row is None:
         raise InvalidTokenError("The session does not exist")
-    operator, site, organisation, is_open = row
+    operator, site, is_open = row
     _check_session(operator, is_open=is_open)
-    return OperatorContext(operator, site, organisation)
+    return OperatorContext(operator, site)
 
 
 async def authenticate_administrator(

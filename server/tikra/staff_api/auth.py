@@ -11,7 +11,8 @@ from tikra.models import Operator
 from tikra.services.sessions import authenticate_operator, end_session, start_session
 from tikra.services.sign_in import SignInRequest, verify_credentials
 from tikra.services.tokens import TokenKind, decode_session_id, encode_token
-from tikra.staff_api.schemas import OperatorResponse, RefreshRequest, SessionResponse
+from tikra.staff_api.profile import build_operator_response
+from tikra.staff_api.schemas import RefreshRequest, SessionResponse
 from tikra.web.dependencies import AppResources, ClientIpAddress, DatabaseSession, Now
 from tikra.web.json_errors import declare_errors
 
@@ -85,5 +86,5 @@ async def _issue_tokens(
     return SessionResponse(
         token=access_token,
         refresh_token=refresh_token,
-        operator=OperatorResponse.from_context(context),
+        operator=await build_operator_response(session, context),
     )

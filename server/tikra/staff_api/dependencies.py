@@ -16,6 +16,7 @@ async def get_operator_context(
         kind=TokenKind.ACCESS,
         secret_key=resources.settings.secret_key,
     )
+    await resources.database.acquire_connection(session)
     return await authenticate_operator(session, session_id=session_id, now=now)
 
 

@@ -16,7 +16,7 @@ async def look_up_code(
     """Any text that matches no code gives the outcome UNRECOGNISED, not an error."""
     result = await lookup.look_up_code(
         session,
-        organisation_id=context.organisation.id,
+        organisation_id=context.operator.organisation_id,
         text=code,
         now=now,
     )

@@ -1,5 +1,8 @@
 from fastapi import APIRouter
+from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tikra.services.organisations import get_organisation
+from tikra.services.sessions import OperatorContext
 from tikra.staff_api.dependencies import CurrentOperator
 from tikra.staff_api.schemas import LocaleRequest, OperatorResponse
 from tikra.web.dependencies import DatabaseSession
@@ -8,8 +11,8 @@ router = APIRouter(prefix="/me", tags=["profile"])
 
 
 @router.get("")
-async def get_profile(context: CurrentOperator) -> OperatorResponse:
-    return OperatorResponse.from_context(context)
+async def get_profile(context: CurrentOperator, session: DatabaseSession) -> OperatorResponse:
+    return await build_operator_response(session, context)
 
 
 @router.patch("")
@@ -18,4 +21,12 @@ async def update_locale(
 ) -> OperatorResponse:
     context.operator.locale = body.locale
     await session.commit()
-    return OperatorResponse.from_context(context)
+    return await build_operator_response(session, context)
+
+
+async def build_operator_response(
+    session: AsyncSession, context: OperatorContext
+) -> OperatorResponse:
+    operator, site = context
+    organisation = await get_organisation(session, organisation_id=operator.organisation_id)
+    return OperatorResponse(site=site, organisation=organisation, **operator.model_dump())

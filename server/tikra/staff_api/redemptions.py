@@ -58,7 +58,7 @@ async def get_redemption(
 ) -> RedemptionItemResponse:
     """Tells whether a request whose response was lost has been recorded."""
     filters = RedemptionFilter(
-        organisation_id=context.organisation.id, operator_id=context.operator.id
+        organisation_id=context.operator.organisation_id, operator_id=context.operator.id
     )
     record = await redemption_history.get_redemption(
         session, filters=filters, redemption_id=redemption_id

@@ -8,7 +8,6 @@ from tikra.models import CodeKind, Locale, RedemptionResult, RejectionCode
 from tikra.services.input_fields import InputModel
 from tikra.services.lookup import LookupOutcome
 from tikra.services.redemption_history import RedemptionRecord
-from tikra.services.sessions import OperatorContext
 from tikra.web.schemas import EntitlementResponse, ResponseModel, SiteResponse
 
 
@@ -47,21 +46,6 @@ class OperatorResponse(ResponseModel):
     locale: Locale
     site: SiteResponse
     organisation: OrganisationResponse
-
-    @classmethod
-    def from_context(cls, context: OperatorContext) -> Self:
-        operator = context.operator
-        return cls(
-            id=operator.id,
-            auth_uid=operator.auth_uid,
-            display_name=operator.display_name,
-            organisation_id=operator.organisation_id,
-            site_id=operator.site_id,
-            active=operator.active,
-            locale=operator.locale,
-            site=context.site,
-            organisation=context.organisation,
-        )
 
 
 class SessionResponse(ResponseModel):

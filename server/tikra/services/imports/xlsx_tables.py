@@ -63,7 +63,9 @@ def _read_table(workbook: Workbook, sheet_title: str) -> Table:
         for row_number, cells in enumerate(sheet.iter_rows(max_row=_MAX_SHEET_ROW_COUNT), start=1):
             texts = [""] * MAX_COLUMN_COUNT
             for index, cell in enumerate(cells[:MAX_COLUMN_COUNT]):
-                if cell.value is not None:
+                if isinstance(cell.value, str):
+                    texts[index] = cell.value
+                elif cell.value is not None:
                     texts[index] = _format_value(cell.value, cell.number_format)
             yield TableRow(row_number, texts)
 
