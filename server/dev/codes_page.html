@@ -10,9 +10,9 @@
       h1 { margin: 0; font-size: 28px; line-height: 34px; font-weight: 800; }
       h2 { margin: 0; font-size: 16px; }
       p { margin: 4px 0 0; color: #6b645f; }
-      ul { display: grid; grid-template-columns: repeat(auto-fill, minmax(280px, 1fr)); gap: 48px; margin: 32px 0 0; padding: 0; list-style: none; }
+      ul { display: grid; grid-template-columns: repeat(auto-fill, minmax(420px, 1fr)); gap: 48px; margin: 32px 0 0; padding: 0; list-style: none; }
       li { padding: 20px; border-radius: 22px; background: #fff; text-align: center; }
-      img { width: 100%; height: 200px; margin: 12px 0 4px; object-fit: contain; }
+      img { width: 100%; height: 203px; margin: 12px 0 4px; object-fit: none; }
       code { color: #1c1917; font-weight: 700; }
     </style>
   </head>
@@ -24,8 +24,8 @@
         {% for sample, image_url in samples %}
         <li>
           <h2>{{ sample.description }}</h2>
-          <img src="{{ image_url }}" alt="{{ sample.symbology }} {{ sample.code }}">
-          <p>{{ sample.symbology }} · <code>{{ sample.code }}</code></p>
+          <img src="{{ image_url }}" alt="{{ sample.barcode_format }} {{ sample.code }}">
+          <p>{{ sample.barcode_format }} · <code>{{ sample.code }}</code></p>
         </li>
         {% endfor %}
       </ul>

@@ -3,8 +3,7 @@
 from base64 import b64encode
 from pathlib import Path
 
-from reportlab.graphics import renderSVG
-from reportlab.graphics.barcode import createBarcodeDrawing
+import zxingcpp
 from starlette.requests import Request
 from starlette.responses import Response
 from starlette.templating import Jinja2Templates
@@ -22,7 +21,7 @@ def render_codes_page(request: Request) -> Response:
 
 
 def _build_image_url(sample: SampleCode) -> str:
-    options = {"QR": {}, "EAN13": {"barHeight": 50}, "Code128": {"barHeight": 40}}
-    drawing = createBarcodeDrawing(sample.symbology, value=sample.code, **options[sample.symbology])
-    svg: str = renderSVG.drawToString(drawing)
+    barcode = zxingcpp.create_barcode(sample.code, sample.barcode_format)
+    # Whole pixels per module, so that a screen does not blur the bars.
+    svg = barcode.to_svg(scale=7 if sample.barcode_format == zxingcpp.BarcodeFormat.QRCode else 2)
     return f"data:image/svg+xml;base64,{b64encode(svg.encode()).decode()}"
