@@ -6,23 +6,13 @@ from tests.support.requests import post_redemption
 from tikra.models import Entitlement
 
 REQUEST_COUNT = 50
-MAX_ATTEMPT_COUNT = 5
 
 
-async def post_until_available(client, entitlement, redemption_id):
-    """A slow machine can reach the pool timeout. Retry with the same id, as the app does."""
-    for _ in range(MAX_ATTEMPT_COUNT):
-        response = await post_redemption(client, entitlement, redemption_id)
-        if response.status_code != 503:
-            break
-    return response.raise_for_status().json()
-
-
-async def post_concurrently(client, entitlement, shared_id=None):
-    redemption_ids = [shared_id or uuid4() for _ in range(REQUEST_COUNT)]
-    return await asyncio.gather(
-        *(post_until_available(client, entitlement, request_id) for request_id in redemption_ids)
+async def post_concurrently(client, entitlement, redemption_id=None):
+    responses = await asyncio.gather(
+        *(post_redemption(client, entitlement, redemption_id) for _ in range(REQUEST_COUNT))
     )
+    return [response.raise_for_status().json() for response in responses]
 
 
 async def test_concurrent_redemptions_succeed_once_per_use(client, factory):
